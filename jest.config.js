@@ -1,0 +1,49 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify',
+  'react-error-boundary',
+  'nanoid',
+];
+
+const baseProject = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...baseProject,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setupPlatform.tsx'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...baseProject,
+      displayName: 'unit',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/', '<rootDir>/src/adapters/'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setupUnit.ts'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+    {
+      ...baseProject,
+      displayName: 'server',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/server/**/*.test.ts'],
+    },
+  ],
+};
