@@ -1,0 +1,22 @@
+import { findUnitConversion, roundToDecimals } from './units';
+
+describe('roundToDecimals', () => {
+  it.each([
+    [1.005, 2, 1.01],
+    [-1.005, 2, -1.01],
+    [79.46, 1, 79.5],
+    [-0.04, 1, 0],
+  ])('rounds %d to %d decimals as %d', (value, decimalCount, expected) => {
+    expect(roundToDecimals(value, decimalCount)).toBe(expected);
+  });
+});
+
+describe('findUnitConversion', () => {
+  it('converts pounds to kilograms', () => {
+    expect(findUnitConversion('lb')).toMatchObject({ metricUnit: 'kg', factor: 0.45359237 });
+  });
+
+  it('has no conversion for centimeters', () => {
+    expect(findUnitConversion('cm')).toBeUndefined();
+  });
+});
