@@ -44,6 +44,8 @@ module.exports = {
       displayName: 'server',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/server/**/*.test.ts'],
+      // node-pg-migrate ships only ES modules.
+      transformIgnorePatterns: ['/node_modules/(?!node-pg-migrate/)'],
     },
   ],
 };

@@ -1,18 +1,21 @@
 import type { ServerResponse } from 'node:http';
 // Unlike the global function, this timer keeps running under Jest's fake timers.
 import { setTimeout } from 'node:timers';
+import { z } from 'zod';
 
-export type StubFault =
-  /** Sends the normal response after `delayMs`. */
-  | { type: 'delay'; delayMs: number }
-  /** Sends the first `byteOffset` bytes, or not even headers, and keeps the connection open. */
-  | { type: 'stall'; byteOffset?: number }
-  /** Responds with `status`, 503 by default. */
-  | { type: 'refuse'; status?: number }
-  /** Sends the first `byteOffset` bytes and closes the connection. */
-  | { type: 'cut-off'; byteOffset: number }
-  /** Responds with a sign-in page and status 200. */
-  | { type: 'captive-portal' };
+export const stubFaultSchema = z.discriminatedUnion('type', [
+  // Sends the normal response after `delayMs`.
+  z.object({ type: z.literal('delay'), delayMs: z.number() }),
+  // Sends the first `byteOffset` bytes, or not even headers, and keeps the connection open.
+  z.object({ type: z.literal('stall'), byteOffset: z.number().optional() }),
+  // Responds with `status`, 503 by default.
+  z.object({ type: z.literal('refuse'), status: z.number().optional() }),
+  // Sends the first `byteOffset` bytes and closes the connection.
+  z.object({ type: z.literal('cut-off'), byteOffset: z.number() }),
+  // Responds with a sign-in page and status 200.
+  z.object({ type: z.literal('captive-portal') }),
+]);
+export type StubFault = z.infer<typeof stubFaultSchema>;
 
 export interface StubResponse {
   status: number;

@@ -8,7 +8,6 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { URL } from 'node:url';
 
-
 import { sendResponse, type StubFault, type StubResponse } from './faults';
 
 export type { StubFault };

@@ -1,4 +1,3 @@
-
 import { type Catalog, catalogSchema } from '@/contract/catalog';
 import type { Rep } from '@/contract/reps';
 import { z } from 'zod';

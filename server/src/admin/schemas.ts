@@ -1,4 +1,3 @@
-
 import { bullSchema, catalogMetaSchema, catalogSchema, MAX_BULL_COUNT } from '@/contract/catalog';
 import { repSchema } from '@/contract/reps';
 import { z } from 'zod';

@@ -1,0 +1,42 @@
+import fastify, { type FastifyBaseLogger } from 'fastify';
+import type { AddressInfo } from 'node:net';
+
+import type { ServerConfig } from './config';
+import { createDatabase } from './db/database';
+import { migrateDatabase } from './db/migrate';
+import { registerRoutes } from './routes';
+
+// Long enough to upload the largest catalog over a slow connection.
+const REQUEST_TIMEOUT_MS = 15 * 60_000;
+
+export interface RunningServer {
+  port: number;
+  logger: FastifyBaseLogger;
+  /** Stops accepting requests, and resolves when those in progress have finished. */
+  stop(): Promise<void>;
+}
+
+/** Migrates the database and listens. */
+export async function startServer(config: ServerConfig): Promise<RunningServer> {
+  const app = fastify({
+    logger: { level: config.logLevel },
+    trustProxy: config.trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  });
+  const database = createDatabase(config.databaseUrl, app.log);
+
+  async function stop(): Promise<void> {
+    await app.close();
+    await database.close();
+  }
+
+  try {
+    await migrateDatabase(database, config.databaseUrl, app.log);
+    registerRoutes(app, { database }, config.publisherToken);
+    await app.listen({ host: config.host, port: config.port });
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { port: (app.server.address() as AddressInfo).port, logger: app.log, stop };
+}
