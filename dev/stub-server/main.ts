@@ -1,10 +1,10 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
+import { startStubServer, STUB_PATHS } from '.';
+import { stubFaultSchema } from './faults';
 import { generateCatalog } from '../sample/catalog';
 import { SAMPLE_REPS } from '../sample/reps';
-import { stubFaultSchema } from './faults';
-import { startStubServer, STUB_PATHS } from '.';
 
 const USAGE = `Usage: npm run stub-server -w dev -- [--port 3000] [--path ${STUB_PATHS.join('|')}]
   [--fault delay|stall|refuse|cut-off|captive-portal] [--delay-ms N] [--status N] [--byte-offset N]`;
@@ -50,6 +50,8 @@ async function runStubServer(): Promise<void> {
 }
 
 runStubServer().catch((error: Error) => {
-  console.error(`${error instanceof z.ZodError ? z.prettifyError(error) : error.message}\n${USAGE}`);
+  console.error(
+    `${error instanceof z.ZodError ? z.prettifyError(error) : error.message}\n${USAGE}`,
+  );
   process.exitCode = 1;
 });
