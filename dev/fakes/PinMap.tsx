@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Path, Pattern, Rect } from 'react-native-svg';
 
-
 const PIN_SIZE = 32;
 const USER_DOT_SIZE = 16;
 const EDGE_PADDING = 40;

@@ -3,7 +3,6 @@ import { format, isValid, parse } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
-
 const FORMAT_BY_MODE: Record<DatePickerMode, string> = {
   date: 'yyyy-MM-dd',
   time: 'HH:mm',

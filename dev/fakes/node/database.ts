@@ -3,7 +3,6 @@ import Database from 'better-sqlite3';
 import { mkdirSync, renameSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
-
 /** Rethrows with this realm's `Error`, which a native addon's errors do not extend under Jest. */
 async function callSqlite<Result>(operation: () => Result): Promise<Result> {
   try {

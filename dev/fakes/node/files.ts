@@ -7,7 +7,6 @@ import { pipeline } from 'node:stream/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { createGunzip } from 'node:zlib';
 
-
 async function fetchBytes(url: string, { signal, onProgress }: DownloadOptions): Promise<Buffer> {
   const request = get(url, { signal, agent: false, headers: { 'accept-encoding': 'gzip' } });
   const [response] = (await once(request, 'response')) as [IncomingMessage];
