@@ -1,0 +1,48 @@
+/**
+ * Lists unnamed controls, text outside the viewport, and untranslated keys.
+ * Runs in the page, so it must not refer to anything outside its body.
+ */
+export function findScreenFaults(keyPrefixes: string[]): string[] {
+  const CONTROL_SELECTOR =
+    'button, input, textarea, [role=button], [role=link], [role=tab], [role=checkbox], [role=radio], [role=switch]';
+  const ICON_GLYPHS = /\p{Private_Use}/gu;
+  const untranslatedPattern = new RegExp(`(^|\\s)(${keyPrefixes.join('|')})[.:][a-z]\\w+|\\{\\{`);
+
+  function isExposed(element: Element): boolean {
+    return element.checkVisibility() && !element.closest('[aria-hidden=true]');
+  }
+
+  function getName(element: Element): string {
+    const name = element.ariaLabel || element.getAttribute('placeholder') || element.textContent;
+    return (name ?? '').replace(ICON_GLYPHS, '').trim();
+  }
+
+  function isInHorizontalScroller(element: Element | null): boolean {
+    if (!element) return false;
+    const isScroller = ['auto', 'scroll'].includes(getComputedStyle(element).overflowX);
+    return isScroller || isInHorizontalScroller(element.parentElement);
+  }
+
+  function isOverflowing(element: Element): boolean {
+    const { left, right } = element.getBoundingClientRect();
+    const isOutside = left < -1 || right > document.documentElement.clientWidth + 1;
+    return isOutside && !isInHorizontalScroller(element);
+  }
+
+  const controls = [...document.querySelectorAll(CONTROL_SELECTOR)].filter(isExposed);
+  // react-native-web sets `dir` on every outermost Text.
+  const texts = [...document.querySelectorAll('#root [dir=auto]')].filter(isExposed);
+
+  return [
+    ...controls
+      .filter((control) => !getName(control))
+      .map((control) => `No accessible name: ${control.outerHTML.slice(0, 200)}`),
+    ...texts
+      .filter((text) => getName(text) && isOverflowing(text))
+      .map((text) => `Outside the viewport: ${getName(text)}`),
+    ...[...controls, ...texts]
+      .map(getName)
+      .filter((name) => untranslatedPattern.test(name))
+      .map((name) => `Untranslated: ${name}`),
+  ];
+}
