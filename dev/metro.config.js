@@ -1,7 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
 
 const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
+// The app's source is outside this project, and Metro reloads only files that it watches.
+config.watchFolders = [path.resolve(__dirname, '..')];
 
 module.exports = config;
