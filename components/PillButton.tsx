@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+
+import { type ColorRole, CORNER_RADIUS, MIN_TOUCH_SIZE, SPACE } from '@/constants/theme';
+import { createThemedStyles, usePalette } from '@/src/hooks/theme';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+const COMPACT_HEIGHT = 38;
+
+type ButtonVariant = 'filled' | 'outlined' | 'destructive' | 'compact' | 'link';
+
+interface PillButtonProps {
+  label: string;
+  onPress: () => void;
+  /** `compact` fits a header or a row; `link` is underlined text. */
+  variant?: ButtonVariant;
+  icon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+const CONTENT_COLORS: Record<ButtonVariant, ColorRole> = {
+  filled: 'onPrimary',
+  outlined: 'primary',
+  destructive: 'error',
+  compact: 'primary',
+  link: 'primary',
+};
+
+export function PillButton({
+  label,
+  onPress,
+  variant = 'filled',
+  icon,
+  isBusy = false,
+  isDisabled = false,
+  accessibilityLabel = label,
+  style,
+}: PillButtonProps): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const color = CONTENT_COLORS[variant];
+  const isSmall = variant === 'compact' || variant === 'link';
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      hitSlop={variant === 'compact' ? (MIN_TOUCH_SIZE - COMPACT_HEIGHT) / 2 : 0}
+      onPress={() => onPress()}
+      style={[styles.button, styles[variant], style]}
+    >
+      {isBusy && <ActivityIndicator size={18} color={palette[color]} />}
+      {!isBusy && icon && <Icon name={icon} size={isSmall ? 16 : 20} color={color} />}
+      <AppText
+        variant={isSmall ? 'detailStrong' : variant === 'outlined' ? 'bodyMedium' : 'heading'}
+        color={color}
+        style={[styles.label, variant === 'link' && styles.linkLabel]}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  button: {
+    minHeight: 50,
+    minWidth: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
+    borderRadius: CORNER_RADIUS.full,
+  },
+  filled: { backgroundColor: palette.primary },
+  outlined: { borderWidth: 1, borderColor: palette.outline },
+  destructive: { borderWidth: 1, borderColor: palette.error },
+  compact: {
+    minHeight: COMPACT_HEIGHT,
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    borderWidth: 1,
+    borderColor: palette.primary,
+    backgroundColor: palette.surface,
+  },
+  link: { minHeight: MIN_TOUCH_SIZE, gap: SPACE.xs, paddingHorizontal: 0 },
+  label: { flexShrink: 1, textAlign: 'center' },
+  linkLabel: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,3 @@
+export const SETTINGS_TABLE = `
+  CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT;
+`;

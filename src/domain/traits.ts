@@ -1,0 +1,60 @@
+import type { Breed } from '@/contract/breeds';
+import { TRAIT_GROUPS, type TraitDef, type TraitGroup } from '@/contract/catalog';
+import { roundToDecimals } from '@/contract/units';
+
+import type { CatalogBull, InstalledCatalog } from './catalog';
+
+const DEFAULT_MAX_DECIMALS = 3;
+
+export interface TraitSection {
+  group: TraitGroup;
+  traitDefs: TraitDef[];
+}
+
+function getTraitGroup(traitDef: TraitDef): TraitGroup {
+  return traitDef.group ?? (traitDef.kind === 'index' ? 'index' : 'other');
+}
+
+/** Omits empty groups. */
+export function groupTraits(traitDefs: TraitDef[]): TraitSection[] {
+  return TRAIT_GROUPS.map((group) => ({
+    group,
+    traitDefs: traitDefs.filter((traitDef) => getTraitGroup(traitDef) === group),
+  })).filter((section) => section.traitDefs.length > 0);
+}
+
+/** Returns the traits for which at least one of `bulls` has a value. */
+export function getTraitsOfBulls(traitDefs: TraitDef[], bulls: CatalogBull[]): TraitDef[] {
+  return traitDefs.filter(({ key }) => bulls.some((bull) => bull.values[key] !== undefined));
+}
+
+export function getBreedsWithTrait(catalog: InstalledCatalog, traitKey: string): Breed[] {
+  const breeds = new Set(
+    catalog.bulls.filter((bull) => bull.values[traitKey] !== undefined).map((bull) => bull.breed),
+  );
+  return catalog.breeds.filter((breed) => breeds.has(breed));
+}
+
+export function getTraitAbbreviation(traitDef: TraitDef): string {
+  return traitDef.abbreviation ?? traitDef.key;
+}
+
+export interface DisplayValue {
+  value: number;
+  minDecimals: number;
+  maxDecimals: number;
+}
+
+/** Whole numbers have no decimals (94), and small fractions keep trailing zeros (0.50). */
+export function getDisplayValue(value: number, traitDef: TraitDef): DisplayValue {
+  const maxDecimals = traitDef.maxDecimals ?? DEFAULT_MAX_DECIMALS;
+  const roundedValue = roundToDecimals(value, maxDecimals);
+  const isSmallFraction = Math.abs(roundedValue) < 10 && !Number.isInteger(roundedValue);
+  const minDecimals = isSmallFraction ? (traitDef.maxDecimals ?? 0) : 0;
+  return { value: roundedValue, minDecimals, maxDecimals };
+}
+
+/** Returns a bar length from 0.01 to 1; percentile 1 is the longest. */
+export function getPercentileFraction(percentile: number): number {
+  return Math.min(1, (101 - percentile) / 100);
+}

@@ -1,0 +1,61 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import type { CatalogMeta } from '@/contract/catalog';
+import { serverMetaEntry } from '@/src/db/catalog';
+import { useServices } from '@/src/services';
+import { refreshServerMeta } from '@/src/sync/updateCatalog';
+
+import { useCatalog } from './catalog';
+import { useDatabases } from './databases';
+import { useNetworkState } from './network';
+
+export const SERVER_META_KEY = ['serverMeta'];
+const VERSION_CHECK_KEY = ['versionCheck'];
+
+/** Returns the last known description of the server's catalog. */
+export function useServerMeta(): CatalogMeta | null {
+  const { catalogDatabase } = useDatabases();
+  const { data } = useQuery({
+    queryKey: SERVER_META_KEY,
+    queryFn: () => serverMetaEntry.read(catalogDatabase),
+  });
+  return data ?? null;
+}
+
+/** Versions are compared for inequality, so a rollback counts as an update. */
+export function useIsUpdateAvailable(): boolean {
+  const { data: catalog } = useCatalog();
+  const serverMeta = useServerMeta();
+  return Boolean(catalog && serverMeta && serverMeta.version !== catalog.version);
+}
+
+interface VersionCheck {
+  isChecking: boolean;
+  /** Resolves to null when the server cannot be reached. */
+  checkVersion: () => Promise<CatalogMeta | null>;
+}
+
+/** Asks the server for its version on mount, on reconnecting and on returning to the foreground. */
+export function useVersionCheck(): VersionCheck {
+  const { serverUrl } = useServices();
+  const { catalogDatabase } = useDatabases();
+  const queryClient = useQueryClient();
+  const networkState = useNetworkState();
+  const { isFetching, refetch } = useQuery({
+    queryKey: VERSION_CHECK_KEY,
+    queryFn: async ({ signal }) => {
+      const meta = await refreshServerMeta({ serverUrl, catalogDatabase }, signal);
+      await queryClient.invalidateQueries({ queryKey: SERVER_META_KEY });
+      return meta;
+    },
+    enabled: networkState !== 'offline',
+    staleTime: 0,
+  });
+  return {
+    isChecking: isFetching,
+    checkVersion: async () => {
+      const result = await refetch();
+      return result.isSuccess ? result.data : null;
+    },
+  };
+}

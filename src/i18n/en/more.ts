@@ -1,0 +1,3 @@
+export const more = {
+  tools: 'Tools',
+} as const;

@@ -1,0 +1,36 @@
+// Hermes has no Intl.PluralRules, and i18next reads it during initialization.
+import 'intl-pluralrules';
+
+import { createInstance, type i18n } from 'i18next';
+
+import type { Language } from '@/contract/languages';
+
+import { en } from './en';
+import { es } from './es';
+import { pt } from './pt';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/** Each language's name for itself. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  es: 'Español',
+  pt: 'Português',
+};
+
+export function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    fallbackLng: 'en',
+    resources: { en: { translation: en }, es: { translation: es }, pt: { translation: pt } },
+    initAsync: false,
+    // React Native renders strings as text, so HTML escaping would corrupt names.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}
