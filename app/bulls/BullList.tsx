@@ -1,0 +1,80 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { BullRow } from '@/components/BullRow';
+import { Icon } from '@/components/Icon';
+import { SPACE } from '@/constants/theme';
+import type { TraitDef } from '@/contract/catalog';
+import { hasMixedBreeds } from '@/src/domain/bullSearch';
+import type { CatalogBull } from '@/src/domain/catalog';
+
+import { useAppNavigation } from '../navigation/types';
+
+// By default FlashList keeps the first visible row in view when the data is reordered.
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+interface BullListProps {
+  bulls: CatalogBull[];
+  /** The sorted trait, whose value each row shows. */
+  traitDef: TraitDef | undefined;
+  /** The list scrolls to the top when this changes. */
+  scrollResetKey: string;
+  emptyState: ReactElement;
+}
+
+export function BullList(props: BullListProps): ReactElement {
+  const { bulls, traitDef, scrollResetKey, emptyState } = props;
+  const navigation = useAppNavigation();
+  const listRef = useRef<FlashListRef<CatalogBull>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
+  const openBull = useCallback(
+    (bull: CatalogBull) => navigation.navigate('BullDetail', { bullId: bull.id }),
+    [navigation],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={bulls}
+      keyExtractor={(bull) => bull.id}
+      renderItem={({ item }) => <BullRow bull={item} traitDef={traitDef} onPress={openBull} />}
+      ListHeaderComponent={
+        traitDef?.kind === 'epd' && hasMixedBreeds(bulls) ? <MixedBreedsNote /> : null
+      }
+      ListEmptyComponent={emptyState}
+      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+function MixedBreedsNote(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.note}>
+      <Icon name="information-outline" size={16} color="tertiary" />
+      <AppText variant="caption" color="tertiary" style={styles.noteText}>
+        {t('bulls.mixedBreeds')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.sm,
+  },
+  noteText: { flex: 1 },
+});

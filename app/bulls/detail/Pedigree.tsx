@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Section } from '@/components/Section';
+import { StatCards } from '@/components/StatCards';
+import type { Bull } from '@/contract/catalog';
+
+export function Pedigree({ bull }: { bull: Bull }): ReactElement | null {
+  const { t } = useTranslation();
+  const stats = [
+    { label: t('bulls.detail.sire'), value: bull.sire },
+    { label: t('bulls.detail.dam'), value: bull.dam },
+    { label: t('bulls.detail.regNumber'), value: bull.regNumber },
+    {
+      label: t('bulls.detail.gestation'),
+      value:
+        bull.gestationDays === null ? '' : t('bulls.detail.days', { count: bull.gestationDays }),
+    },
+  ].filter((stat) => stat.value !== '');
+  if (stats.length === 0) return null;
+  return (
+    <Section title={t('bulls.detail.pedigree')}>
+      <StatCards stats={stats} valueVariant="heading" />
+    </Section>
+  );
+}

@@ -1,0 +1,125 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { MeterBar } from '@/components/MeterBar';
+import { NoticeBar } from '@/components/NoticeBar';
+import { SPACE } from '@/constants/theme';
+import type { TraitDef } from '@/contract/catalog';
+import type { CatalogBull } from '@/src/domain/catalog';
+import {
+  getPercentileFraction,
+  getTraitAbbreviation,
+  groupTraits,
+  type TraitSection,
+} from '@/src/domain/traits';
+import { createThemedStyles } from '@/src/hooks/theme';
+import { useTraitFormatter } from '@/src/hooks/traitFormatter';
+
+// The columns have fixed shares of the width, which limits how far their text can scale.
+const CELL_TEXT = { maxFontSizeMultiplier: 1.3 };
+
+interface TraitTablesProps {
+  bull: CatalogBull;
+  /** The traits for which `bull` has a value. */
+  traitDefs: TraitDef[];
+}
+
+export function TraitTables({ bull, traitDefs }: TraitTablesProps): ReactElement {
+  const { t } = useTranslation();
+  if (traitDefs.length === 0)
+    return <NoticeBar icon="information-outline" message={t('bulls.detail.noTraits')} />;
+  return (
+    <>
+      {groupTraits(traitDefs).map((section) => (
+        <View key={section.group}>
+          <TableHeader section={section} />
+          {section.traitDefs.map((traitDef) => (
+            <TraitRow key={traitDef.key} bull={bull} traitDef={traitDef} />
+          ))}
+        </View>
+      ))}
+    </>
+  );
+}
+
+function TableHeader({ section }: { section: TraitSection }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const hasEpds = section.traitDefs.some((traitDef) => traitDef.kind === 'epd');
+  const textProps = { variant: 'label', color: 'secondary', maxFontSizeMultiplier: 1 } as const;
+  return (
+    <View style={styles.header}>
+      <AppText {...textProps} role="heading" style={styles.nameCell}>
+        {t(`bulls.groups.${section.group}`)}
+      </AppText>
+      <AppText {...textProps} style={styles.valueCell}>
+        {t(hasEpds ? 'bulls.detail.epd' : 'bulls.detail.value')}
+      </AppText>
+      <AppText {...textProps} style={styles.accuracyCell}>
+        {hasEpds ? t('bulls.detail.accuracy') : ''}
+      </AppText>
+      <View style={styles.rankCell}>
+        <AppText {...textProps}>{t('bulls.detail.rank')}</AppText>
+      </View>
+    </View>
+  );
+}
+
+function TraitRow({ bull, traitDef }: { bull: CatalogBull; traitDef: TraitDef }): ReactElement {
+  const styles = useStyles();
+  const { getLabel, formatValue, formatAccuracy, formatPercentile } = useTraitFormatter();
+  const accuracy = bull.accuracies[traitDef.key];
+  const percentile = bull.percentiles[traitDef.key];
+  return (
+    <View accessible testID={`trait-${traitDef.key}`} style={styles.row}>
+      <View style={styles.nameCell}>
+        <AppText variant="detailStrong">{getTraitAbbreviation(traitDef)}</AppText>
+        <AppText variant="caption" color="secondary" {...CELL_TEXT}>
+          {getLabel(traitDef)}
+        </AppText>
+      </View>
+      <AppText variant="heading" style={styles.valueText} {...CELL_TEXT}>
+        {formatValue(bull.values[traitDef.key] ?? 0, traitDef)}
+      </AppText>
+      <AppText variant="detail" color="secondary" style={styles.accuracyCell} {...CELL_TEXT}>
+        {accuracy === undefined ? '' : formatAccuracy(accuracy)}
+      </AppText>
+      <View style={styles.rankCell}>
+        {percentile !== undefined && (
+          <>
+            <MeterBar fraction={getPercentileFraction(percentile)} style={styles.bar} />
+            <AppText variant="detail" color="secondary" style={styles.percentile} {...CELL_TEXT}>
+              {formatPercentile(percentile)}
+            </AppText>
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  header: { flexDirection: 'row', marginTop: SPACE.xs },
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACE.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.divider,
+  },
+  nameCell: { flex: 1 },
+  valueCell: { textAlign: 'right' },
+  valueText: { paddingLeft: SPACE.sm, textAlign: 'right' },
+  accuracyCell: { width: 46, textAlign: 'right' },
+  rankCell: {
+    width: '33%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  bar: { flex: 1, marginLeft: SPACE.md },
+  percentile: { minWidth: 38, textAlign: 'right' },
+}));

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BorderedGroup } from '@/components/BorderedGroup';
+import { ListItem } from '@/components/ListItem';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { Section } from '@/components/Section';
+import { useCatalog } from '@/src/hooks/catalog';
+import { useIsUpdateAvailable } from '@/src/hooks/catalogVersion';
+
+import { useAppNavigation } from '../navigation/types';
+
+export function MoreScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { data: catalog } = useCatalog();
+  const status = useIsUpdateAvailable() ? 'outdated' : 'current';
+  const subtitle = catalog
+    ? t(`catalog.status.${status}`, { version: catalog.version })
+    : t('catalog.missing.title');
+  return (
+    <ScreenFrame title={t('common.tabs.more')} subtitle={subtitle}>
+      <Section title={t('more.tools')}>
+        <BorderedGroup>
+          <ListItem
+            icon="cog-outline"
+            title={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </BorderedGroup>
+      </Section>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LanguagePicker } from '@/components/LanguagePicker';
+import { ScreenFrame } from '@/components/ScreenFrame';
+
+import { CatalogSettings } from './CatalogSettings';
+import { ThemeSettings } from './ThemeSettings';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame title={t('settings.title')}>
+      <LanguagePicker />
+      <ThemeSettings />
+      <CatalogSettings />
+    </ScreenFrame>
+  );
+}

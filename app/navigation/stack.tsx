@@ -1,0 +1,24 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+
+import { BULL_ROUTES } from '../bulls/routes';
+import { MORE_ROUTES } from '../more/routes';
+import type { RouteTable } from './types';
+
+const ROUTES: RouteTable = { ...BULL_ROUTES, ...MORE_ROUTES };
+
+export const Stack = createNativeStackNavigator();
+
+export const STACK_OPTIONS = { headerShown: false };
+
+/**
+ * Every stack registers the screens that keep the tab bar, so they open in the current tab.
+ * Only the root stack registers the others, and navigation to them bubbles up to it.
+ */
+export function renderScreens(stack: 'root' | 'tab'): ReactElement[] {
+  return Object.entries(ROUTES)
+    .filter(([, route]) => stack === 'root' || !route.hidesTabBar)
+    .map(([name, route]) => (
+      <Stack.Screen key={name} name={name} component={route.component as ComponentType} />
+    ));
+}
