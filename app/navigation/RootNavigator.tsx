@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useCatalog } from '@/src/hooks/catalog';
 import { useHasSkippedFirstRun } from '@/src/hooks/settings';
 
-import { FirstRunScreen } from '../onboarding/FirstRunScreen';
 import { renderScreens, Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './TabNavigator';
+import { FirstRunScreen } from '../onboarding/FirstRunScreen';
 
 export function RootNavigator(): ReactElement | null {
   const catalogQuery = useCatalog();

@@ -9,13 +9,13 @@ import { LogoMark } from '@/components/LogoMark';
 import { TYPEFACE } from '@/constants/theme';
 import { createThemedStyles, usePalette } from '@/src/hooks/theme';
 
+import { renderScreens, Stack, STACK_OPTIONS } from './stack';
+import type { TabName } from './types';
 import { BullsScreen } from '../bulls/BullsScreen';
 import { FavoritesScreen } from '../favorites/FavoritesScreen';
 import { MoreScreen } from '../more/MoreScreen';
 import { PlannerScreen } from '../planner/PlannerScreen';
 import { TanksScreen } from '../tanks/TanksScreen';
-import { renderScreens, Stack, STACK_OPTIONS } from './stack';
-import type { TabName } from './types';
 
 const TAB_BAR_HEIGHT = 60;
 const TAB_ICON_SIZE = 26;

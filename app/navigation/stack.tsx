@@ -1,9 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
+import type { RouteTable } from './types';
 import { BULL_ROUTES } from '../bulls/routes';
 import { MORE_ROUTES } from '../more/routes';
-import type { RouteTable } from './types';
 
 const ROUTES: RouteTable = { ...BULL_ROUTES, ...MORE_ROUTES };
 

@@ -11,9 +11,9 @@ import { type Databases, openDatabases } from '@/src/db/openDatabases';
 import { hasSkippedFirstRunEntry } from '@/src/db/settings';
 import { updateCatalog } from '@/src/sync/updateCatalog';
 
-import { buildSampleCatalog } from '../factories/catalog';
 import { startTestServer } from './stubServer';
 import { createTemporaryDirectory } from './temporaryDirectory';
+import { buildSampleCatalog } from '../factories/catalog';
 
 interface RenderAppOptions {
   /** The catalog on the stub server. */

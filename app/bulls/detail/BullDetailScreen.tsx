@@ -7,11 +7,11 @@ import { PillButton } from '@/components/PillButton';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { useCatalog } from '@/src/hooks/catalog';
 
-import { type ScreenProps, useAppNavigation } from '../../navigation/types';
 import { HeadlineTraits } from './HeadlineTraits';
 import { Pedigree } from './Pedigree';
 import { PhotoCarousel } from './PhotoCarousel';
 import { TraitTables } from './TraitTables';
+import { type ScreenProps, useAppNavigation } from '../../navigation/types';
 
 export function BullDetailScreen({ route }: ScreenProps<'BullDetail'>): ReactElement {
   const { t } = useTranslation();
