@@ -34,5 +34,5 @@ export function OptionPicker<Value>(props: OptionPickerProps<Value>): ReactEleme
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  option: { flexGrow: 1 },
+  option: { flexGrow: 1, minWidth: '30%' },
 });

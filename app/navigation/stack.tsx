@@ -3,9 +3,22 @@ import type { ComponentType, ReactElement } from 'react';
 
 import type { RouteTable } from './types';
 import { BULL_ROUTES } from '../bulls/routes';
+import { BACKUP_ROUTES } from '../more/backup/routes';
+import { GESTATION_ROUTES } from '../more/gestation/routes';
 import { MORE_ROUTES } from '../more/routes';
+import { SAVED_SEARCH_ROUTES } from '../more/searches/routes';
+import { PLANNER_ROUTES } from '../planner/routes';
+import { TANK_ROUTES } from '../tanks/routes';
 
-const ROUTES: RouteTable = { ...BULL_ROUTES, ...MORE_ROUTES };
+const ROUTES: RouteTable = {
+  ...BULL_ROUTES,
+  ...PLANNER_ROUTES,
+  ...TANK_ROUTES,
+  ...MORE_ROUTES,
+  ...SAVED_SEARCH_ROUTES,
+  ...GESTATION_ROUTES,
+  ...BACKUP_ROUTES,
+};
 
 export const Stack = createNativeStackNavigator();
 

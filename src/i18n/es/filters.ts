@@ -1,0 +1,4 @@
+import type { filters as english } from '../en/filters';
+import type { Translation } from '../translation';
+
+export const filters: Translation<typeof english> = {};
