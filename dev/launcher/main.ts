@@ -32,6 +32,7 @@ async function runMetroServers(backend: Backend, publisherToken: string): Promis
   Browser preview    http://localhost:${previewPort}
   Phone app (Metro)  http://${lanAddress}:${phonePort}
   Catalog server     ${backend.serverUrl} (from a phone: ${phoneServerUrl})
+  Fake push gateway  ${backend.gatewayUrl}
 
   Run the publisher against this server:
   SERVER_URL=${backend.serverUrl} PUBLISHER_TOKEN=${publisherToken} npm run publisher -- catalog list
@@ -56,6 +57,7 @@ async function runMetroServers(backend: Backend, publisherToken: string): Promis
         env: {
           ...EXPO_ENVIRONMENT,
           EXPO_PUBLIC_SERVER_URL: backend.serverUrl,
+          EXPO_PUBLIC_PUSH_GATEWAY_URL: backend.gatewayUrl,
           REACT_NATIVE_PACKAGER_HOSTNAME: 'localhost',
         },
       },

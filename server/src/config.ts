@@ -16,7 +16,15 @@ const environmentSchema = z.object({
     .regex(/^[\x21-\x7e]*$/, 'must contain only printable ASCII characters and no spaces')
     .min(MIN_TOKEN_LENGTH, `must have at least ${MIN_TOKEN_LENGTH} characters`)
     .optional(),
+  PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PUSH_IOS_BUNDLE_ID: z.string().optional(),
 });
+
+export interface PushGatewayConfig {
+  url: string;
+  /** The APNs topic. */
+  iosBundleId: string;
+}
 
 export interface ServerConfig {
   databaseUrl: string;
@@ -27,6 +35,15 @@ export interface ServerConfig {
   trustedProxies: string;
   /** Undefined disables the admin endpoints. */
   publisherToken: string | undefined;
+  /** Undefined disables push delivery. */
+  pushGateway: PushGatewayConfig | undefined;
+}
+
+function buildPushGatewayConfig(url: string, iosBundleId: string | undefined): PushGatewayConfig {
+  if (!iosBundleId) {
+    throw new Error('Invalid configuration. PUSH_IOS_BUNDLE_ID: is required with PUSH_GATEWAY_URL');
+  }
+  return { url, iosBundleId };
 }
 
 /** Treats an empty variable as unset. Throws an error that names every invalid variable. */
@@ -44,5 +61,8 @@ export function parseConfig(environment: Record<string, string | undefined>): Se
     logLevel: data.LOG_LEVEL,
     trustedProxies: data.TRUSTED_PROXIES,
     publisherToken: data.PUBLISHER_TOKEN,
+    pushGateway: data.PUSH_GATEWAY_URL
+      ? buildPushGatewayConfig(data.PUSH_GATEWAY_URL, data.PUSH_IOS_BUNDLE_ID)
+      : undefined,
   };
 }

@@ -6,8 +6,9 @@ import { registerCatalogAdminRoutes, registerCatalogRoutes } from './catalog/rou
 import type { ServerContext } from './context';
 import { handleError } from './http/errors';
 import { registerMediaAdminRoutes, registerMediaRoutes } from './media/routes';
-import { registerNewsAdminRoutes } from './news/routes';
-import { registerRepAdminRoutes } from './reps/routes';
+import { registerNewsAdminRoutes, registerNewsRoutes } from './news/routes';
+import { registerPushRoutes } from './push/routes';
+import { registerRepAdminRoutes, registerRepRoutes } from './reps/routes';
 
 export function registerRoutes(
   app: FastifyInstance,
@@ -20,7 +21,7 @@ export function registerRoutes(
     reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
   });
 
-  app.get('/health', { logLevel: 'warn' }, async () => {
+  app.get('/health', async () => {
     await context.database.query('SELECT 1');
     return { status: 'ok' };
   });
@@ -29,6 +30,9 @@ export function registerRoutes(
     await publicApp.register(cors, { origin: '*', allowedHeaders: ['content-type', 'range'] });
     registerCatalogRoutes(publicApp, context);
     registerMediaRoutes(publicApp, context);
+    registerNewsRoutes(publicApp, context);
+    registerRepRoutes(publicApp, context);
+    await registerPushRoutes(publicApp, context);
   });
 
   app.register(

@@ -4,6 +4,8 @@ import type { AddressInfo } from 'node:net';
 import type { ServerConfig } from './config';
 import { createDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
+import { createGorushSender } from './push/gorushSender';
+import { type PushQueue, startPushQueue } from './push/queue';
 import { registerRoutes } from './routes';
 
 // Long enough to upload the largest catalog over a slow connection.
@@ -12,7 +14,7 @@ const REQUEST_TIMEOUT_MS = 15 * 60_000;
 export interface RunningServer {
   port: number;
   logger: FastifyBaseLogger;
-  /** Stops accepting requests, and resolves when those in progress have finished. */
+  /** Stops accepting requests, and resolves when requests and push jobs in progress have finished. */
   stop(): Promise<void>;
 }
 
@@ -23,16 +25,24 @@ export async function startServer(config: ServerConfig): Promise<RunningServer> 
     trustProxy: config.trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
   });
+  // `close` ends only the keep-alive connections that are idle at that moment.
+  app.addHook('onResponse', async () => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+  });
   const database = createDatabase(config.databaseUrl, app.log);
+  let pushQueue: PushQueue | undefined;
 
   async function stop(): Promise<void> {
-    await app.close();
+    await Promise.all([app.close(), pushQueue?.stop()]);
     await database.close();
   }
 
   try {
     await migrateDatabase(database, config.databaseUrl, app.log);
-    registerRoutes(app, { database }, config.publisherToken);
+    if (config.pushGateway) {
+      pushQueue = await startPushQueue(database, createGorushSender(config.pushGateway), app.log);
+    }
+    registerRoutes(app, { database, pushQueue }, config.publisherToken);
     await app.listen({ host: config.host, port: config.port });
   } catch (error) {
     await stop();

@@ -1,5 +1,8 @@
+import { once } from 'node:events';
+import { Agent, request } from 'node:http';
+
 import { parseConfig } from '../src/config';
-import { buildCatalogDraft } from './support/factories';
+import { buildCatalogDraft, buildRegistration } from './support/factories';
 import { createTestDatabase, startTestServer } from './support/testServer';
 
 const DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/sirebook';
@@ -9,6 +12,7 @@ test.each([
   ['DATABASE_URL', { DATABASE_URL: 'mysql://127.0.0.1/sirebook' }],
   ['PORT', { DATABASE_URL, PORT: 'eighty' }],
   ['PUBLISHER_TOKEN', { DATABASE_URL, PUBLISHER_TOKEN: 'short' }],
+  ['PUSH_IOS_BUNDLE_ID', { DATABASE_URL, PUSH_GATEWAY_URL: 'http://127.0.0.1:8088' }],
 ])('parseConfig names an invalid %s in %j', (variableName, environment) => {
   expect(() => parseConfig(environment)).toThrow(variableName);
 });
@@ -26,4 +30,22 @@ test('a restarted server serves the published catalog', async () => {
 
   const secondServer = await startTestServer({ DATABASE_URL: firstServer.databaseUrl });
   expect((await secondServer.admin.getCurrentCatalog()).version).toBe(version);
+});
+
+test('stop lets a request in progress finish, then closes its keep-alive connection', async () => {
+  const server = await startTestServer();
+  const pendingRequest = request(`${server.url}/push/register`, {
+    method: 'POST',
+    agent: new Agent({ keepAlive: true }),
+    headers: { 'content-type': 'application/json', expect: '100-continue' },
+  });
+  await once(pendingRequest, 'continue');
+
+  const stopping = server.stop();
+  pendingRequest.end(JSON.stringify(buildRegistration()));
+  const [response] = await once(pendingRequest, 'response');
+  response.resume();
+
+  expect(response.statusCode).toBe(204);
+  await stopping;
 });

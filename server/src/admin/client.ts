@@ -8,6 +8,7 @@ import {
   catalogPublishResultSchema,
   type CatalogSummary,
   catalogSummarySchema,
+  MAX_MEDIA_BYTES,
   type NewsDraft,
   type NewsPublishResult,
   newsPublishResultSchema,
@@ -94,6 +95,10 @@ export function createAdminClient({ serverUrl, token }: AdminClientOptions): Adm
     listCatalogs,
 
     async uploadMedia(content, extension) {
+      if (content.length > MAX_MEDIA_BYTES) {
+        const message = `The media file has ${content.length} bytes; the limit is ${MAX_MEDIA_BYTES}`;
+        throw new AdminRequestError(message, 413);
+      }
       const path = `/media/${createMediaName(content, extension)}`;
       const headResponse = await sendRequest('HEAD', `/admin${path}`);
       if (!headResponse.ok) {

@@ -7,6 +7,7 @@ import { acquireLock } from '../db/locks';
 import { HttpError } from '../http/errors';
 import { compressJson } from '../http/gzipJson';
 import { assertMediaUploaded } from '../media/repository';
+import type { PushQueue } from '../push/queue';
 
 /** `2027.18` is the 18th version published in 2027. */
 function createNextVersion(catalogs: CatalogSummary[]): string {
@@ -19,15 +20,17 @@ function createNextVersion(catalogs: CatalogSummary[]): string {
 
 async function activateVersion(
   transaction: Queryable,
+  pushQueue: PushQueue | undefined,
   version: string,
 ): Promise<CatalogPublishResult> {
   const meta = await setCurrentVersion(transaction, version);
   if (!meta) throw new HttpError(404, `Catalog version ${version} does not exist`);
-  return { ...meta, isPushQueued: false };
+  await pushQueue?.enqueue(transaction, { type: 'data', id: version });
+  return { ...meta, isPushQueued: pushQueue !== undefined };
 }
 
 export async function publishCatalog(
-  { database }: ServerContext,
+  { database, pushQueue }: ServerContext,
   draft: CatalogDraft,
   baseVersion: string | null,
 ): Promise<CatalogPublishResult> {
@@ -48,13 +51,13 @@ export async function publishCatalog(
     const version = createNextVersion(catalogs);
     const content = await compressJson(buildCatalog(draft, version));
     await insertCatalog(transaction, { ...content, version, bullCount: draft.bulls.length });
-    return activateVersion(transaction, version);
+    return activateVersion(transaction, pushQueue, version);
   });
 }
 
 /** `requestedVersion` defaults to the version published before the current one. */
 export function rollbackCatalog(
-  { database }: ServerContext,
+  { database, pushQueue }: ServerContext,
   requestedVersion: string | undefined,
 ): Promise<CatalogPublishResult> {
   return database.runTransaction(async (transaction) => {
@@ -68,6 +71,6 @@ export function rollbackCatalog(
     if (version === catalogs[currentIndex]?.version) {
       throw new HttpError(409, `Catalog version ${version} is already current`);
     }
-    return activateVersion(transaction, version);
+    return activateVersion(transaction, pushQueue, version);
   });
 }

@@ -12,7 +12,11 @@ export interface MediaReader {
   /** Rejects with a 404 error when no file has that name. */
   getTotalBytes(name: string): Promise<number>;
   /** `start` and `end` are inclusive byte offsets. */
-  createReadStream(name: string, start: number, end: number): Readable;
+  openRange(name: string, start: number, end: number): Promise<Readable>;
+}
+
+function getChunkOffset(byteOffset: number): number {
+  return byteOffset - (byteOffset % CHUNK_BYTES);
 }
 
 /** Reads files in cached chunks, so a slow client holds neither a connection nor a whole video. */
@@ -33,8 +37,7 @@ export function createMediaReader(database: Queryable): MediaReader {
   }
 
   async function* readRange(name: string, start: number, end: number): AsyncGenerator<Buffer> {
-    const firstChunkOffset = start - (start % CHUNK_BYTES);
-    for (let chunkOffset = firstChunkOffset; chunkOffset <= end; chunkOffset += CHUNK_BYTES) {
+    for (let chunkOffset = getChunkOffset(start); chunkOffset <= end; chunkOffset += CHUNK_BYTES) {
       const { content } = await getChunk(name, chunkOffset);
       yield content.subarray(Math.max(start - chunkOffset, 0), end - chunkOffset + 1);
     }
@@ -42,7 +45,10 @@ export function createMediaReader(database: Queryable): MediaReader {
 
   return {
     getTotalBytes: async (name) => (await getChunk(name, 0)).totalBytes,
-    createReadStream: (name, start, end) =>
-      Readable.from(readRange(name, start, end), { objectMode: false }),
+    async openRange(name, start, end) {
+      // A failure here still gets an error status; a failure inside the stream can only abort it.
+      await getChunk(name, getChunkOffset(start));
+      return Readable.from(readRange(name, start, end), { objectMode: false });
+    },
   };
 }

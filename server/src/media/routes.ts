@@ -35,6 +35,7 @@ export function registerMediaRoutes(app: FastifyInstance, { database }: ServerCo
       throw new HttpError(416, `Range is outside the file's ${totalBytes} bytes`);
     }
     const { start, end } = range ?? { start: 0, end: totalBytes - 1 };
+    const stream = await reader.openRange(name, start, end);
     if (range) reply.code(206).header('content-range', `bytes ${start}-${end}/${totalBytes}`);
     return reply
       .headers({
@@ -43,7 +44,7 @@ export function registerMediaRoutes(app: FastifyInstance, { database }: ServerCo
         'content-length': end - start + 1,
         'content-type': getContentType(extension),
       })
-      .send(reader.createReadStream(name, start, end));
+      .send(stream);
   });
 }
 

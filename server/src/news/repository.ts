@@ -6,6 +6,7 @@ import type { Queryable } from '../db/database';
 type NewsRow = Omit<NewsRecord, 'publishedAt'> & { publishedAt: Date };
 
 const NEWS_COLUMNS = 'id, translations, image_url AS "imageUrl", published_at AS "publishedAt"';
+const NEWEST_FIRST = 'ORDER BY published_at DESC, id';
 
 function parseRow(row: NewsRow): NewsRecord {
   return { ...row, publishedAt: row.publishedAt.toISOString() };
@@ -24,11 +25,25 @@ export async function insertNews(
   return id;
 }
 
-/** Newest first. Without `maxCount`, lists every item. */
-export async function listNews(database: Queryable, maxCount?: number): Promise<NewsRecord[]> {
-  const rows = await database.query<NewsRow>(
-    `SELECT ${NEWS_COLUMNS} FROM news ORDER BY published_at DESC, id LIMIT $1`,
+/** Newest first. */
+export async function listNews(database: Queryable): Promise<NewsRecord[]> {
+  const rows = await database.query<NewsRow>(`SELECT ${NEWS_COLUMNS} FROM news ${NEWEST_FIRST}`);
+  return rows.map(parseRow);
+}
+
+export async function listNewestIds(database: Queryable, maxCount: number): Promise<string[]> {
+  const rows = await database.query<{ id: string }>(
+    `SELECT id FROM news ${NEWEST_FIRST} LIMIT $1`,
     [maxCount],
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Newest first. Omits the ids that do not exist. */
+export async function findNewsByIds(database: Queryable, ids: string[]): Promise<NewsRecord[]> {
+  const rows = await database.query<NewsRow>(
+    `SELECT ${NEWS_COLUMNS} FROM news WHERE id = ANY($1) ${NEWEST_FIRST}`,
+    [ids],
   );
   return rows.map(parseRow);
 }

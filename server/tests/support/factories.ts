@@ -60,3 +60,7 @@ export function buildRep(overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildRegistration(overrides = {}) {
+  return { token: 'fcm:token', lang: 'en', notifyNews: true, notifyData: true, ...overrides };
+}

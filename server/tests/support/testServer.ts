@@ -1,9 +1,11 @@
 import { createTemporaryDatabase, type TemporaryDatabase } from '@/dev/launcher/database';
 import { DEV_PUBLISHER_TOKEN } from '@/dev/launcher/settings';
+import { startPushGateway } from '@/dev/push-gateway';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
+import { buildRegistration } from './factories';
 import { createAdminClient } from '../../src/admin/client';
 import { parseConfig } from '../../src/config';
 import { startServer } from '../../src/server';
@@ -25,6 +27,14 @@ export async function createTestDatabase(): Promise<TemporaryDatabase> {
   const database = await createTemporaryDatabase();
   addCleanup(database.drop);
   return database;
+}
+
+/** `environment` holds the variables that connect a server to the gateway. */
+export async function startTestGateway() {
+  const gateway = await startPushGateway();
+  addCleanup(gateway.close);
+  const environment = { PUSH_GATEWAY_URL: gateway.url, PUSH_IOS_BUNDLE_ID: 'com.example.sirebook' };
+  return { ...gateway, environment };
 }
 
 /** Unlike `fetch`, adds no headers and does not decompress the body. */
@@ -57,6 +67,12 @@ export async function startTestServer(environment = {}) {
     stop,
     admin: createAdminClient({ serverUrl: url, token: DEV_PUBLISHER_TOKEN }),
     sendRequest: (path, options) => sendRawRequest(url + path, options),
+    registerDevice: (overrides, headers) =>
+      sendRawRequest(`${url}/push/register`, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json', ...headers },
+        body: JSON.stringify(buildRegistration(overrides)),
+      }),
     getJson: async (path) => (await fetch(url + path)).json(),
   };
 }
