@@ -1,9 +1,10 @@
-import { pushMessageSchema } from '@/contract/push';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { z } from 'zod';
+
+import { pushMessageSchema } from '@/contract/push';
 
 const IOS_PLATFORM = 1;
 

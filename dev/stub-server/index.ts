@@ -1,12 +1,13 @@
-import type { Catalog, CatalogMeta } from '@/contract/catalog';
-import type { NewsItem } from '@/contract/news';
-import { type PushRegistration, pushRegistrationSchema } from '@/contract/push';
-import type { Rep } from '@/contract/reps';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { URL } from 'node:url';
+
+import type { Catalog, CatalogMeta } from '@/contract/catalog';
+import type { NewsItem } from '@/contract/news';
+import { type PushRegistration, pushRegistrationSchema } from '@/contract/push';
+import type { Rep } from '@/contract/reps';
 
 import { sendResponse, type StubFault, type StubResponse } from './faults';
 

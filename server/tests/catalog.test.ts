@@ -1,5 +1,6 @@
-import { catalogMetaSchema } from '@/contract/catalog';
 import { gunzipSync } from 'node:zlib';
+
+import { catalogMetaSchema } from '@/contract/catalog';
 
 import { buildBull, buildCatalogDraft, buildTraitValue } from './support/factories';
 import { startTestServer } from './support/testServer';

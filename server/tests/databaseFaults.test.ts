@@ -1,5 +1,6 @@
-import { executeSql } from '@/dev/launcher/database';
 import { Client } from 'pg';
+
+import { executeSql } from '@/dev/launcher/database';
 
 import { startDatabaseProxy } from './support/databaseProxy';
 import { buildBull, buildCatalogDraft, buildNewsDraft } from './support/factories';

@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import { type Catalog, catalogSchema } from '@/contract/catalog';
 import type { Rep } from '@/contract/reps';
-import { z } from 'zod';
 
 import {
   type CatalogDraft,

@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import { bullSchema, catalogMetaSchema, catalogSchema, MAX_BULL_COUNT } from '@/contract/catalog';
 import { repSchema } from '@/contract/reps';
-import { z } from 'zod';
 
 export const MAX_MEDIA_BYTES = 50 * 1024 * 1024;
 export const MAX_NEWS_TITLE_LENGTH = 200;

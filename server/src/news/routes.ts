@@ -1,7 +1,8 @@
-import { type Language, languageSchema } from '@/contract/languages';
-import type { NewsItem } from '@/contract/news';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
+
+import { type Language, languageSchema } from '@/contract/languages';
+import type { NewsItem } from '@/contract/news';
 
 import { newsDraftSchema, type NewsPublishResult, type NewsRecord } from '../admin/schemas';
 import type { ServerContext } from '../context';

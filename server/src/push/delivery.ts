@@ -1,5 +1,6 @@
-import type { PushMessage } from '@/contract/push';
 import type { FastifyBaseLogger } from 'fastify';
+
+import type { PushMessage } from '@/contract/push';
 
 import { deleteDevices, findDeviceIds, listRecipientGroups } from './deviceRepository';
 import type { PushSender } from './sender';

@@ -1,5 +1,6 @@
-import { PUSH_CHANNEL_ID } from '@/contract/push';
 import { z } from 'zod';
+
+import { PUSH_CHANNEL_ID } from '@/contract/push';
 
 import type { PushGatewayConfig } from '../config';
 import type { PushNotification, PushSender } from './sender';

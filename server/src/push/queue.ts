@@ -1,7 +1,8 @@
-import type { PushMessage } from '@/contract/push';
 import type { FastifyBaseLogger } from 'fastify';
 import { setTimeout } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
+
+import type { PushMessage } from '@/contract/push';
 
 import { deliverBatch, type PushBatch } from './delivery';
 import { listDeviceIdBatches } from './deviceRepository';

@@ -1,6 +1,7 @@
-import { pushRegistrationSchema } from '@/contract/push';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import { pushRegistrationSchema } from '@/contract/push';
 
 import type { ServerContext } from '../context';
 import { findDeviceIds, upsertDevice } from './deviceRepository';

@@ -1,9 +1,10 @@
-import { createTemporaryDatabase, type TemporaryDatabase } from '@/dev/launcher/database';
-import { DEV_PUBLISHER_TOKEN } from '@/dev/launcher/settings';
-import { startPushGateway } from '@/dev/push-gateway';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
+
+import { createTemporaryDatabase, type TemporaryDatabase } from '@/dev/launcher/database';
+import { DEV_PUBLISHER_TOKEN } from '@/dev/launcher/settings';
+import { startPushGateway } from '@/dev/push-gateway';
 
 import { buildRegistration } from './factories';
 import { createAdminClient } from '../../src/admin/client';

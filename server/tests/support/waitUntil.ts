@@ -1,5 +1,6 @@
-import { executeSql } from '@/dev/launcher/database';
 import { setTimeout } from 'node:timers/promises';
+
+import { executeSql } from '@/dev/launcher/database';
 
 const TIMEOUT_MS = 30_000;
 const POLLING_INTERVAL_MS = 50;
