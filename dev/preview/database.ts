@@ -3,7 +3,6 @@ import type { DatabaseService } from '@/src/services/database';
 import { Mutex } from 'async-mutex';
 import { deleteDatabaseAsync } from 'expo-sqlite';
 
-
 export function createBrowserDatabaseService(): DatabaseService {
   // Concurrent first calls would each initialize the SQLite worker's storage, and one would fail.
   const openMutex = new Mutex();

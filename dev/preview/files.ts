@@ -2,7 +2,6 @@ import type { FileDirectory, FileLocation, FileService, StoredFile } from '@/src
 import axios from 'axios';
 import { getDocumentAsync } from 'expo-document-picker';
 
-
 /** Files persist in Cache Storage, one cache per directory; object URLs last for one page load. */
 const openFiles = new Map<string, FileLocation & StoredFile>();
 

@@ -2,6 +2,7 @@ import { createFakeServices, type FakeServices } from '../fakes';
 import { createBrowserDatabaseService } from './database';
 import { createBrowserFileService } from './files';
 import type { PreviewSettings } from './globals';
+import { persistNotificationPermission } from './notificationPermission';
 import { connectPushGateway } from './pushGateway';
 import { addBrowserSharing } from './sharing';
 
@@ -28,6 +29,7 @@ export function createPreviewServices(): FakeServices {
   window.addEventListener('offline', updateNetworkState);
   updateNetworkState();
 
+  persistNotificationPermission(fakes);
   if (pushGatewayUrl) connectPushGateway(fakes.push, pushGatewayUrl);
   return { ...fakes, sharing: addBrowserSharing(fakes.sharing) };
 }

@@ -36,7 +36,7 @@ export class AppDriver {
     });
   }
 
-  /** Reloads the page. Databases and files persist; the other fakes start anew. */
+  /** Reloads the page. Only databases, files and a granted notification permission persist. */
   async restart(): Promise<void> {
     await this.page.reload();
     await this.waitForFirstScreen();
