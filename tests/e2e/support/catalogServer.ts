@@ -3,6 +3,8 @@ import type { AdminClient } from '@/server/src/admin/client';
 
 export interface CatalogServer {
   url: string;
+  /** Relays the server's push messages to the page, until the first `stop`. */
+  pushGatewayUrl: string;
   adminClient: AdminClient;
   stop(): Promise<void>;
   /** Starts the stopped server again, on the same port and database. */
@@ -11,9 +13,10 @@ export interface CatalogServer {
 
 export async function startCatalogServer(databaseUrl: string): Promise<CatalogServer> {
   let backend: Backend | null = await startBackend({ databaseUrl });
-  const { serverUrl, port, adminClient } = backend;
+  const { serverUrl, port, adminClient, gatewayUrl } = backend;
   return {
     url: serverUrl,
+    pushGatewayUrl: gatewayUrl,
     adminClient,
     async stop() {
       await backend?.stop();

@@ -45,9 +45,12 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
   app: async ({ server, page, t, safeAreaInsets }, provide) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
-    await page.addInitScript((serverUrl) => {
-      globalThis.sirebookSettings = { serverUrl };
-    }, server.url);
+    await page.addInitScript(
+      (settings) => {
+        globalThis.sirebookSettings = settings;
+      },
+      { serverUrl: server.url, pushGatewayUrl: server.pushGatewayUrl },
+    );
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
 
