@@ -1,8 +1,9 @@
-import type { Coordinates, PinMapProps } from '@/src/services/location';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Path, Pattern, Rect } from 'react-native-svg';
+
+import type { Coordinates, PinMapProps } from '@/src/services/location';
 
 const PIN_SIZE = 32;
 const USER_DOT_SIZE = 16;

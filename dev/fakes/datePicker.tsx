@@ -1,7 +1,8 @@
-import type { DatePickerMode, DatePickerProps, DatePickerService } from '@/src/services/datePicker';
 import { format, isValid, parse } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+
+import type { DatePickerMode, DatePickerProps, DatePickerService } from '@/src/services/datePicker';
 
 const FORMAT_BY_MODE: Record<DatePickerMode, string> = {
   date: 'yyyy-MM-dd',

@@ -1,7 +1,8 @@
-import { openSqlConnection } from '@/src/adapters/sqlConnection';
-import type { DatabaseService } from '@/src/services/database';
 import { Mutex } from 'async-mutex';
 import { deleteDatabaseAsync } from 'expo-sqlite';
+
+import { openSqlConnection } from '@/src/adapters/sqlConnection';
+import type { DatabaseService } from '@/src/services/database';
 
 export function createBrowserDatabaseService(): DatabaseService {
   // Concurrent first calls would each initialize the SQLite worker's storage, and one would fail.

@@ -1,6 +1,7 @@
-import type { FileDirectory, FileLocation, FileService, StoredFile } from '@/src/services/files';
 import axios from 'axios';
 import { getDocumentAsync } from 'expo-document-picker';
+
+import type { FileDirectory, FileLocation, FileService, StoredFile } from '@/src/services/files';
 
 /** Files persist in Cache Storage, one cache per directory; object URLs last for one page load. */
 const openFiles = new Map<string, FileLocation & StoredFile>();

@@ -1,7 +1,8 @@
-import type { DatabaseService, SqlConnection, SqlValue } from '@/src/services/database';
 import Database from 'better-sqlite3';
 import { mkdirSync, renameSync, rmSync } from 'node:fs';
 import path from 'node:path';
+
+import type { DatabaseService, SqlConnection, SqlValue } from '@/src/services/database';
 
 /** Rethrows with this realm's `Error`, which a native addon's errors do not extend under Jest. */
 async function callSqlite<Result>(operation: () => Result): Promise<Result> {

@@ -1,4 +1,3 @@
-import type { DownloadOptions, FileDirectory, FileService, StoredFile } from '@/src/services/files';
 import { once } from 'node:events';
 import { mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { get, type IncomingMessage } from 'node:http';
@@ -6,6 +5,8 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { createGunzip } from 'node:zlib';
+
+import type { DownloadOptions, FileDirectory, FileService, StoredFile } from '@/src/services/files';
 
 async function fetchBytes(url: string, { signal, onProgress }: DownloadOptions): Promise<Buffer> {
   const request = get(url, { signal, agent: false, headers: { 'accept-encoding': 'gzip' } });
