@@ -1,0 +1,12 @@
+import type { Favorite } from '@/src/domain/favorites';
+
+export function buildFavorite(overrides: Partial<Favorite> = {}): Favorite {
+  return {
+    bullId: 'cedar-rim-landmark',
+    bullLabel: 'Cedar Rim Landmark',
+    bullCode: '99AN1482',
+    note: '',
+    addedAt: '2027-01-06T15:00:00.000Z',
+    ...overrides,
+  };
+}
