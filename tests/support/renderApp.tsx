@@ -75,6 +75,13 @@ export async function enterText(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+/** `text` is `yyyy-MM-dd`, `HH:mm` or `yyyy-MM-dd HH:mm`, depending on the field's mode. */
+export async function pickDate(label: string | RegExp, text: string) {
+  await pressButton(label);
+  fireEvent.changeText(await screen.findByTestId('date-picker-input'), text);
+  await pressButton('Done');
+}
+
 export async function openTab(name: TabName) {
   fireEvent.press(await screen.findByTestId(`tab-${name}`));
 }

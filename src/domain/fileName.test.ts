@@ -1,0 +1,9 @@
+import { toFileName } from './fileName';
+
+it.each([
+  ['Vacas / Otoño', 'vacas-otono.ics'],
+  ['../../user.db', 'user-db.ics'],
+  ['🐂', 'sirebook.ics'],
+])('converts title %p to %p', (title, expected) => {
+  expect(toFileName(title, 'ics')).toBe(expected);
+});

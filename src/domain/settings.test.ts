@@ -1,0 +1,17 @@
+import { getDefaultSettings } from './settings';
+
+it.each([
+  ['pt', 'pt'],
+  ['fr', 'en'],
+  [null, 'en'],
+])('maps device languageCode %p to %p', (languageCode, lang) => {
+  expect(getDefaultSettings({ languageCode, measurementSystem: 'us' }).lang).toBe(lang);
+});
+
+it.each([
+  ['us', 'us'],
+  ['metric', 'metric'],
+  ['uk', 'metric'],
+])('maps measurementSystem %p to %p', (measurementSystem, units) => {
+  expect(getDefaultSettings({ languageCode: 'en', measurementSystem }).units).toBe(units);
+});
