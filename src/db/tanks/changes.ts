@@ -1,0 +1,228 @@
+import { randomUUID } from 'expo-crypto';
+
+import type {
+  Change,
+  HistoryEntry,
+  InventoryLine,
+  LineContents,
+  StrawLocation,
+} from '@/src/domain/tanks/entities';
+import { createReversal, deriveReversalId, hasUnpairedMove } from '@/src/domain/tanks/history';
+import { canShareLine, isSameLocation } from '@/src/domain/tanks/inventory';
+import { calculateStrawCount, InventoryRefusalError } from '@/src/domain/tanks/refusal';
+import type { SqlExecutor } from '@/src/services/database';
+
+import { readChange } from './history';
+import { historyTable, lineTable } from './tables';
+import { getTank } from './tanks';
+
+// Every function here must run in a transaction. Calls that share a `Change` are undone together.
+
+type EntryDetails = Pick<HistoryEntry, 'kind' | 'delta'> &
+  Partial<Pick<HistoryEntry, 'isLineCreated' | 'otherTankName' | 'otherCanister' | 'otherCane'>>;
+
+async function getLine(executor: SqlExecutor, lineId: string): Promise<InventoryLine> {
+  const [line] = await lineTable.read(executor, 'WHERE id = ? AND removed_at IS NULL', [lineId]);
+  if (!line) throw new InventoryRefusalError({ reason: 'notFound' }, `unknown lineId ${lineId}`);
+  return line;
+}
+
+/** The only writer of a count: it applies `entry.delta` to `line` and appends `entry`. */
+async function applyEntry(
+  transaction: SqlExecutor,
+  line: InventoryLine,
+  entry: HistoryEntry,
+): Promise<InventoryLine> {
+  const straws = calculateStrawCount(line, entry.delta);
+  const updatedLine = { ...line, straws, updatedAt: entry.occurredAt };
+  await lineTable.write(transaction, [updatedLine]);
+  await historyTable.write(transaction, [entry]);
+  if (line.removedAt === null) {
+    await transaction.run(
+      'UPDATE tanks SET canister_count = ?, updated_at = ? WHERE id = ? AND canister_count < ?',
+      [line.canister, entry.occurredAt, line.tankId, line.canister],
+    );
+  }
+  return updatedLine;
+}
+
+function recordEntry(
+  transaction: SqlExecutor,
+  change: Change,
+  line: InventoryLine,
+  details: EntryDetails,
+): Promise<InventoryLine> {
+  return applyEntry(transaction, line, {
+    id: randomUUID(),
+    tankId: line.tankId,
+    lineId: line.id,
+    bullLabel: line.bullLabel,
+    canister: line.canister,
+    cane: line.cane,
+    isLineCreated: false,
+    otherTankName: null,
+    otherCanister: null,
+    otherCane: null,
+    reversedEntryId: null,
+    ...change,
+    ...details,
+  });
+}
+
+/** Adds to the line that already holds such straws in that cane, or to a new one. */
+async function depositStraws(
+  transaction: SqlExecutor,
+  change: Change,
+  contents: LineContents,
+  details: EntryDetails,
+): Promise<void> {
+  const canisterLines = await lineTable.read(
+    transaction,
+    'WHERE tank_id = ? AND canister = ? AND removed_at IS NULL',
+    [contents.tankId, contents.canister],
+  );
+  const matchingLine = canisterLines.find((line) => canShareLine(line, contents));
+  const line = matchingLine ?? {
+    ...contents,
+    id: randomUUID(),
+    straws: 0,
+    updatedAt: change.occurredAt,
+    removedAt: null,
+  };
+  await recordEntry(transaction, change, line, { ...details, isLineCreated: !matchingLine });
+}
+
+function assertPositiveCount(count: number): void {
+  if (!Number.isInteger(count) || count < 1) {
+    throw new RangeError(`count ${count} is not a positive integer`);
+  }
+}
+
+export function addStraws(
+  transaction: SqlExecutor,
+  change: Change,
+  contents: LineContents,
+): Promise<void> {
+  return depositStraws(transaction, change, contents, { kind: 'add', delta: contents.straws });
+}
+
+export async function consumeStraws(
+  transaction: SqlExecutor,
+  change: Change,
+  { lineId, count }: { lineId: string; count: number },
+): Promise<void> {
+  assertPositiveCount(count);
+  const line = await getLine(transaction, lineId);
+  await recordEntry(transaction, change, line, { kind: 'use', delta: -count });
+}
+
+export async function recountStraws(
+  transaction: SqlExecutor,
+  change: Change,
+  { lineId, count }: { lineId: string; count: number },
+): Promise<void> {
+  const line = await getLine(transaction, lineId);
+  await recordEntry(transaction, change, line, { kind: 'recount', delta: count - line.straws });
+}
+
+/** Leaves the source line in place, even with 0 straws. */
+export async function moveStraws(
+  transaction: SqlExecutor,
+  change: Change,
+  { lineId, count, target }: { lineId: string; count: number; target: StrawLocation },
+): Promise<void> {
+  assertPositiveCount(count);
+  const line = await getLine(transaction, lineId);
+  if (isSameLocation(line, target)) {
+    throw new InventoryRefusalError(
+      { reason: 'sameLocation' },
+      `target equals the location of lineId ${lineId}`,
+    );
+  }
+  const describeOtherEnd = async (location: StrawLocation): Promise<Partial<EntryDetails>> => ({
+    otherTankName:
+      line.tankId === target.tankId ? null : (await getTank(transaction, location.tankId)).name,
+    otherCanister: location.canister,
+    otherCane: location.cane,
+  });
+  await recordEntry(transaction, change, line, {
+    ...(await describeOtherEnd(target)),
+    kind: 'moveOut',
+    delta: -count,
+  });
+  await depositStraws(
+    transaction,
+    change,
+    { ...line, ...target },
+    { ...(await describeOtherEnd(line)), kind: 'moveIn', delta: count },
+  );
+}
+
+/** Records a new canister or cane as a move of the whole line, and a new count as a recount. */
+export async function editLine(
+  transaction: SqlExecutor,
+  change: Change,
+  { lineId, contents }: { lineId: string; contents: Omit<LineContents, 'tankId'> },
+): Promise<void> {
+  const { canister, cane, straws, bullId, bullLabel, isSexed, lotNumber } = contents;
+  const storedLine = await getLine(transaction, lineId);
+  let line = { ...storedLine, bullId, bullLabel, isSexed, lotNumber, updatedAt: change.occurredAt };
+  await lineTable.write(transaction, [line]);
+
+  if (canister !== storedLine.canister || cane !== storedLine.cane) {
+    const emptiedLine = await recordEntry(transaction, change, line, {
+      kind: 'moveOut',
+      delta: 0 - storedLine.straws,
+      otherCanister: canister,
+      otherCane: cane,
+    });
+    const relocatedLine = { ...emptiedLine, canister, cane };
+    line = await recordEntry(transaction, change, relocatedLine, {
+      kind: 'moveIn',
+      delta: storedLine.straws,
+      otherCanister: storedLine.canister,
+      otherCane: storedLine.cane,
+    });
+  }
+  if (straws !== line.straws) {
+    await recordEntry(transaction, change, line, { kind: 'recount', delta: straws - line.straws });
+  }
+}
+
+export async function removeLine(
+  transaction: SqlExecutor,
+  change: Change,
+  { lineId }: { lineId: string },
+): Promise<void> {
+  const line = { ...(await getLine(transaction, lineId)), removedAt: change.occurredAt };
+  await recordEntry(transaction, change, line, { kind: 'remove', delta: 0 - line.straws });
+}
+
+/** Appends the reverse of each entry of a change. Does nothing if the change is already undone. */
+export async function undoChange(
+  transaction: SqlExecutor,
+  changeId: string,
+  occurredAt: string,
+): Promise<void> {
+  const reversals = await readChange(transaction, deriveReversalId(changeId));
+  const entries = (await readChange(transaction, changeId)).filter(
+    (entry) => !reversals.some((reversal) => reversal.reversedEntryId === entry.id),
+  );
+  if (hasUnpairedMove(entries)) {
+    throw new InventoryRefusalError(
+      { reason: 'otherTankMissing' },
+      `changeId ${changeId} has only one end of a move`,
+    );
+  }
+  const movedInLineIds = entries.flatMap((entry) => (entry.kind === 'moveIn' ? entry.lineId : []));
+
+  for (const entry of entries.reverse()) {
+    const [line] = await lineTable.read(transaction, 'WHERE id = ?', [entry.lineId]);
+    if (!line) throw new Error(`entryId ${entry.id} refers to unknown lineId ${entry.lineId}`);
+    const isRelocation = entry.kind === 'moveOut' && movedInLineIds.includes(line.id);
+    const { canister, cane } = isRelocation ? entry : line;
+    const removedAt = entry.isLineCreated && line.straws === entry.delta ? occurredAt : null;
+    const restoredLine = { ...line, canister, cane, removedAt };
+    await applyEntry(transaction, restoredLine, createReversal(entry, occurredAt));
+  }
+}
