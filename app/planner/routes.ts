@@ -1,3 +1,11 @@
 import type { RouteTable } from '../navigation/types';
 
+declare module '../navigation/types' {
+  interface RouteParams {
+    PlanDetail: { planId: string };
+    /** Edits `planId`, copies `sourcePlanId`, or starts a plan on `breedingDate` (`yyyy-MM-dd`). */
+    PlanForm: { planId?: string; sourcePlanId?: string; breedingDate?: string };
+  }
+}
+
 export const PLANNER_ROUTES: RouteTable = {};
