@@ -37,7 +37,8 @@ function readCoordinate({ getText, addError }: RepRecord, axis: keyof typeof AXE
   // A coordinate is below 1,000, so a comma is always its decimal separator.
   const number = parseNumber(text.replace(hemispherePattern, '').replace(',', '.'), '.');
   if (number === undefined || Math.abs(number) > limit) {
-    addError(axis, `"${text}" is not a ${axis}. Write decimal degrees, such as ${example}.`);
+    const fault = text ? `"${text}" is not a ${axis}` : `the ${axis} is blank`;
+    addError(axis, `${fault}. Write decimal degrees, such as ${example}.`);
     return NaN;
   }
   return isNegativeHemisphere ? -Math.abs(number) : number;

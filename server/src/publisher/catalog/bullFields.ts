@@ -17,7 +17,8 @@ export type BullFields = Omit<DraftBull, 'id'>;
 /** The range that the app's gestation calculator accepts. */
 const GESTATION_RANGE = { min: 270, max: 295 };
 const PLACEHOLDER_PATTERN = /^(0+|pending|pendiente|pendente|tb[ad]|unregistered|commercial)$/i;
-const SUMMARY_PATTERN = /\b(averages?|avg|mean|totals?|promedio|m[eé]dia)\b/i;
+const SUMMARY_PATTERN =
+  /\b(averages?|avg|promedio)\b|^(mean|m[eé]dia( da raça)?|(grand )?totals?):?$/i;
 const VIDEO_PAGE_PATTERN = /^https?:\/\/(www\.|m\.)?(youtube\.com|youtu\.be|vimeo\.com)\//i;
 
 /**

@@ -116,6 +116,13 @@ function attachBareParts(columns: Column<TraitHeader>[]): Column<TraitHeader>[] 
   return attachedColumns;
 }
 
+/** True for `Rank | BW | Rank | WW`, where each rank precedes its trait instead of following it. */
+function hasLeadingBareParts(columns: Column<TraitHeader>[]): boolean {
+  const isBare = (column?: Column<TraitHeader>): boolean => column?.traits.length === 0;
+  const [first, second] = columns;
+  return isBare(first) && second?.index === first!.index + 1 && !isBare(columns.at(-1));
+}
+
 export function resolveColumns(
   table: Table,
   mappedColumns: Record<string, string>,
@@ -144,9 +151,15 @@ export function resolveColumns(
     layout.fields[field] = selected.map(({ index }) => index);
   }
 
-  const traitColumns = attachBareParts(
-    removeMeasurements(resolvePercentSigns(columns.filter((column) => 'part' in column))),
-  );
+  const partColumns = columns.filter((column) => 'part' in column);
+  if (hasLeadingBareParts(partColumns)) {
+    report.errors.push({
+      location: `${table.label}, column ${describeColumn(table, partColumns[0]!.index)}`,
+      message:
+        'this column stands before its trait. Put each accuracy and rank after its trait, or name the trait in the header, as in "BW Rank".',
+    });
+  }
+  const traitColumns = attachBareParts(removeMeasurements(resolvePercentSigns(partColumns)));
   for (const [traitId, group] of groupBy(traitColumns, getTraitId)) {
     const [value, accuracy, percentile] = ['value', 'accuracy', 'percentile'].map((part) =>
       selectColumn(

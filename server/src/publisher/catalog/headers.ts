@@ -67,7 +67,9 @@ const findField = createLabelLookup(FIELD_SPELLINGS);
 
 /** Returns the unit that a header states, such as `kg` in `BW (kg)`. */
 export function findHeaderUnit(header: string): string | undefined {
-  return UNIT_PATTERN.exec(header)?.[1]?.toLowerCase();
+  const unit = UNIT_PATTERN.exec(header)?.[1];
+  // In capitals, MM is maternal milk.
+  return unit === 'MM' ? undefined : unit?.toLowerCase();
 }
 
 function normalizeTraitName(text: string): string {
@@ -95,7 +97,8 @@ export function createHeaderParser(traits: Trait[]): HeaderParser {
     const mediaField = findField(header.replace(/\d|urls?|links?/gi, ''));
     if (isMediaField(mediaField)) return { field: mediaField };
 
-    const text = normalizeTraitName(header.replace(UNIT_PATTERN, '').replace(/\(\$\)/, ''));
+    const unitlessHeader = findHeaderUnit(header) ? header.replace(UNIT_PATTERN, '') : header;
+    const text = normalizeTraitName(unitlessHeader.replace(/\(\$\)/, ''));
     const [, prefix = '', name = '', suffix = ''] =
       findTraits(text).length > 0 ? [text, '', text, ''] : (TRAIT_HEADER_PATTERN.exec(text) ?? []);
     const affixes = `${prefix} ${suffix}`;

@@ -22,6 +22,8 @@ const breedSchema = z
   .transform((text) => findBreedByName(text) ?? text)
   .pipe(z.enum(BREEDS));
 
+const translationsSchema = localizedTextSchema.extend({ en: z.string().min(1) }).strict();
+
 const tableSettingsSchema = z.strictObject({
   file: z.string().optional(),
   sheet: z.string().optional(),
@@ -40,8 +42,8 @@ const customTraitSchema = z
     abbreviation: z.string().min(1).optional(),
     kind: keywordSchema.pipe(z.enum(['epd', 'index', 'trait'])).default('epd'),
     group: keywordSchema.pipe(z.enum(TRAIT_GROUPS)).optional(),
-    labels: localizedTextSchema.strict(),
-    descriptions: localizedTextSchema.strict().optional(),
+    labels: translationsSchema,
+    descriptions: translationsSchema.optional(),
     unit: z.string().default(''),
     higherIsBetter: z.stringbool(),
     maxDecimals: numberSchema.pipe(z.int().min(0).max(6)).default(2),

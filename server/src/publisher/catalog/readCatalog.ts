@@ -59,8 +59,13 @@ export async function readCatalog(source: CatalogSource, report: Report): Promis
   reportDuplicateBulls(rows, report);
 
   const bulls = rows.map(({ fields }) => ({ id: createBullId(fields), ...fields }));
+  const orders = new Map(
+    mapping.traits.map(({ definition }) => [definition.key, definition.order]),
+  );
   const traitValues = rows.flatMap((row, index) =>
-    row.traitValues.map((traitValue) => ({ bullId: bulls[index]!.id, ...traitValue })),
+    row.traitValues
+      .sort((first, second) => orders.get(first.traitKey)! - orders.get(second.traitKey)!)
+      .map((traitValue) => ({ bullId: bulls[index]!.id, ...traitValue })),
   );
   const usedKeys = new Set(traitValues.map(({ traitKey }) => traitKey));
   if (usedKeys.size > MAX_TRAIT_COUNT) {

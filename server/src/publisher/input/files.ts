@@ -20,6 +20,7 @@ export async function readInputFile(filePath: string): Promise<Buffer> {
 
 /** Decodes the three encodings that Excel saves in English, Spanish and Portuguese. */
 export function decodeText(bytes: Buffer): string {
-  const encoding = bytes.includes(0) ? 'utf-16' : isUtf8(bytes) ? 'utf-8' : 'windows-1252';
+  const isUtf16 = bytes.subarray(0, 4).includes(0);
+  const encoding = isUtf16 ? 'utf-16' : isUtf8(bytes) ? 'utf-8' : 'windows-1252';
   return iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
 }

@@ -26,7 +26,7 @@ const EXCEL_SIGNIFICANT_DIGITS = 15;
 /** Also removes invisible characters, and the `="0123"` and `'0123` forms that force text. */
 function cleanCell(text: string): string {
   return text
-    .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
+    .replace(/[\0\u200b\u200e\u200f\ufeff]/g, '')
     .trim()
     .replace(/^="(.*)"$|^'(?=[+-]?[\d.,]+$)|^"([^"]*)"$/, '$1$2')
     .normalize('NFC');

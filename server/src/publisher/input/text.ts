@@ -1,4 +1,4 @@
-const BLANK_PATTERN = /^(|[-–—.*?]+|#?n\/?[ad]|n\.[ad]\.?|s\/d|nan|null|none|\\n)$/i;
+const BLANK_PATTERN = /^(|[-–—.*?]+|#?n\/[ad]|na|n\.a\.?|s\/d|nan|null|none|\\n)$/i;
 
 /** True for an empty cell and for the marks that people type in one, such as `-` and `N/A`. */
 export function isBlank(text: string): boolean {
