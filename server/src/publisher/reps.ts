@@ -1,5 +1,6 @@
-import type { Rep } from '@/contract/reps';
 import { z } from 'zod';
+
+import type { Rep } from '@/contract/reps';
 
 import { MAX_REP_COUNT } from '../admin/schemas';
 import { createId } from './catalog/identity';

@@ -106,6 +106,14 @@ describe('limits', () => {
     expect(stderr).toContain('over the limit of 10,000 bulls');
   });
 
+  it('refuses an oversized worksheet', async () => {
+    const rows = createLines(12_000).map((line) => line.split(','));
+
+    const { stderr } = await validateFiles(await writeWorkbook('sires.xlsx', { Angus: rows }));
+
+    expect(stderr).toContain('over the limit of 10,000 bulls');
+  });
+
   it('refuses 201 traits', async () => {
     const keys = Array.from({ length: 200 }, (_, index) => `T${index}`);
     const traits = keys.map((key) => ({

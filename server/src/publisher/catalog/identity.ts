@@ -1,5 +1,6 @@
-import { normalizeRegNumber, normalizeStudCode } from '@/contract/identifiers';
 import { createHash } from 'node:crypto';
+
+import { normalizeRegNumber, normalizeStudCode } from '@/contract/identifiers';
 
 import type { CatalogDraft } from '../../admin/schemas';
 import { getAssociation } from '../../traits';

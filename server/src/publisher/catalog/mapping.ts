@@ -1,11 +1,12 @@
-import { BREEDS } from '@/contract/breeds';
-import { MAX_TRAIT_COUNT, TRAIT_GROUPS } from '@/contract/catalog';
-import { localizedTextSchema } from '@/contract/languages';
-import { UNIT_SYSTEMS } from '@/contract/units';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { parseDocument } from 'yaml';
 import { z } from 'zod';
+
+import { BREEDS } from '@/contract/breeds';
+import { MAX_TRAIT_COUNT, TRAIT_GROUPS } from '@/contract/catalog';
+import { localizedTextSchema } from '@/contract/languages';
+import { UNIT_SYSTEMS } from '@/contract/units';
 
 import { TRAITS } from '../../traits';
 import type { Trait } from '../../traits/types';

@@ -1,6 +1,7 @@
+import { type Command, InvalidArgumentError, Option } from 'commander';
+
 import { type Breed, BREEDS } from '@/contract/breeds';
 import { UNIT_SYSTEMS, type UnitSystem } from '@/contract/units';
-import { type Command, InvalidArgumentError, Option } from 'commander';
 
 import type { CatalogDraft } from '../../admin/schemas';
 import { findBreedByName } from '../catalog/breeds';

@@ -1,3 +1,4 @@
+import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/node';
 
@@ -13,8 +14,9 @@ export interface Sheet {
 export interface SheetOptions {
   /** Rates the first rows of a CSV file as split by one delimiter. The highest score wins. */
   scoreRows(rows: string[][]): number;
-  /** Reading a CSV file stops after this many rows that have content. */
+  /** A sheet with more rows of content is refused before it is read to its end. */
   maxRowCount: number;
+  createLimitError(): InputError;
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -25,6 +27,8 @@ const EXCEL_SIGNIFICANT_DIGITS = 15;
 
 /** Also removes invisible characters, and the `="0123"` and `'0123` forms that force text. */
 function cleanCell(text: string): string {
+  // Most cells are plain numbers, and skipping them shortens the time to read a large table.
+  if (/^[\d.-]*$/.test(text)) return text;
   return text
     .replace(/[\0\u200b\u200e\u200f\ufeff]/g, '')
     .trim()
@@ -45,14 +49,33 @@ function createFormatError(filePath: string): InputError {
   );
 }
 
-async function parseWorkbook(filePath: string, bytes: Buffer): Promise<Sheet[]> {
-  const worksheets = await readExcelFile(bytes).catch(() => {
-    throw createFormatError(filePath);
+/** Counts rows in the raw XML, because parsing a long worksheet can take a minute. */
+function hasOversizedWorksheet(bytes: Buffer, maxRowCount: number): boolean {
+  const worksheets = unzipSync(bytes, {
+    filter: ({ name }) => /worksheets\/[^/]+\.xml$/.test(name),
   });
-  return worksheets.map(({ sheet, data }) => ({
-    sheetName: sheet,
-    rows: data.map((row) => row.map(formatWorkbookCell)),
-  }));
+  return Object.values(worksheets).some((xml) => {
+    const rows = Buffer.from(xml.buffer, xml.byteOffset, xml.length)
+      .toString('latin1')
+      .split('</row>');
+    return rows.filter((row) => /<\/(v|is)>/.test(row)).length > maxRowCount;
+  });
+}
+
+async function parseWorkbook(
+  filePath: string,
+  bytes: Buffer,
+  options: SheetOptions,
+): Promise<Sheet[]> {
+  try {
+    if (hasOversizedWorksheet(bytes, options.maxRowCount)) throw options.createLimitError();
+    return (await readExcelFile(bytes)).map(({ sheet, data }) => ({
+      sheetName: sheet,
+      rows: data.map((row) => row.map(formatWorkbookCell)),
+    }));
+  } catch (error) {
+    throw error instanceof InputError ? error : createFormatError(filePath);
+  }
 }
 
 function parseCsv(filePath: string, text: string, options: SheetOptions): Sheet {
@@ -67,7 +90,7 @@ function parseCsv(filePath: string, text: string, options: SheetOptions): Sheet 
   Papa.parse<string[]>(text, {
     delimiter: DELIMITERS[scores.indexOf(Math.max(...scores))],
     newline: '\n',
-    step({ data, errors }, parser) {
+    step({ data, errors }) {
       if (errors.length > 0) {
         throw new InputError(
           `${filePath}, row ${rows.length + 1}: a quotation mark (") is not closed where its ` +
@@ -77,7 +100,7 @@ function parseCsv(filePath: string, text: string, options: SheetOptions): Sheet 
       const cells = data.map(cleanCell);
       rows.push(cells);
       if (cells.some(Boolean)) contentRowCount += 1;
-      if (contentRowCount >= options.maxRowCount) parser.abort();
+      if (contentRowCount > options.maxRowCount) throw options.createLimitError();
     },
   });
   return { rows };
@@ -87,7 +110,7 @@ export async function readSheets(filePath: string, options: SheetOptions): Promi
   const bytes = await readInputFile(filePath);
   const signature = bytes.toString('hex', 0, 4);
   if (signature === LEGACY_EXCEL_SIGNATURE) throw createFormatError(filePath);
-  if (signature === ZIP_SIGNATURE) return parseWorkbook(filePath, bytes);
+  if (signature === ZIP_SIGNATURE) return parseWorkbook(filePath, bytes, options);
   // Some exports end with the DOS end-of-file character.
   return [parseCsv(filePath, decodeText(bytes).replace(/\x1a$/, ''), options)];
 }

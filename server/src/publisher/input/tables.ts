@@ -113,20 +113,18 @@ export async function readTables(
   options: TableOptions,
   report: Report,
 ): Promise<Table[]> {
-  const readLimit = options.maxRowCount + MAX_NON_DATA_ROW_COUNT;
   const sheets = await readSheets(filePath, {
     scoreRows: (rows) => findHeader(rows, options).score,
-    maxRowCount: readLimit,
+    maxRowCount: options.maxRowCount + MAX_NON_DATA_ROW_COUNT,
+    createLimitError: () => createRowLimitError(filePath, options),
   });
   const tables: Table[] = [];
 
   for (const sheet of sheets) {
     const header = findHeader(sheet.rows, options);
-    const contentRowCount = sheet.rows.filter((cells) => cells.some(Boolean)).length;
     if (header.score >= MIN_KNOWN_HEADER_COUNT) {
-      if (contentRowCount >= readLimit) throw createRowLimitError(filePath, options);
       tables.push(createTable(filePath, sheet, header));
-    } else if (sheets.length > 1 && contentRowCount > 0) {
+    } else if (sheets.length > 1 && sheet.rows.length > 0) {
       const location = `${filePath}, sheet "${sheet.sheetName}"`;
       report.warnings.push({ location, message: 'skipped, because it has no known headers.' });
     }

@@ -1,7 +1,8 @@
-import { normalizeRegNumber, normalizeStudCode } from '@/contract/identifiers';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import pLimit from 'p-limit';
+
+import { normalizeRegNumber, normalizeStudCode } from '@/contract/identifiers';
 
 import { createMediaName } from '../../media/mediaName';
 import type { DraftBull } from '../catalog/bullFields';
