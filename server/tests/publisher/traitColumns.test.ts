@@ -211,6 +211,12 @@ describe('metric tables', () => {
     expect(values.Fat.value).toBe(0.1);
   });
 
+  it('asks for the unit of fat that looks like millimeters', async () => {
+    const { stderr } = await validateColumns('EGS', '0.6', { units: 'metric' });
+
+    expect(stderr).toContain('Error: sires.csv, column C ("EGS"): these values may be millimeters');
+  });
+
   it('rejects a header in kilograms under --units us', async () => {
     const { stderr } = await validateColumns('WW (kg)', '30');
 

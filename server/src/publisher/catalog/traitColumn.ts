@@ -39,6 +39,8 @@ const ACCURACY_MARK_PATTERN = /^(I|P|PE|P\+|PE\+|BK)$/i;
 /** Extra decimals of a converted value, so that converting it back gives the source's value. */
 const CONVERSION_DECIMAL_COUNT = 2;
 const MILLIMETERS_PER_CENTIMETER = 10;
+/** Most fat EPDs are within this many centimeters of zero, and beyond it in millimeters. */
+const TYPICAL_FAT_CENTIMETERS = 0.25;
 
 function parseValue(text: string, trait: Trait, separator: DecimalSeparator): number | undefined {
   const plainText = text.replace(VALUE_MARK_PATTERN, '');
@@ -57,7 +59,7 @@ function listPlainNumbers({ table, separator }: TableContext, index: number | un
   return table.rows.map((row) => parseNumber(getCell(row, index), separator) ?? 0).filter(Boolean);
 }
 
-/** Reports a header whose unit contradicts the table's, and percentiles stored as fractions. */
+/** Reports a contradictory or ambiguous unit, and percentiles stored as fractions. */
 function checkColumns(columns: TraitColumns, context: TableContext): void {
   const { table, units, report } = context;
   const addError = (index: number, message: string): void => {
@@ -73,6 +75,14 @@ function checkColumns(columns: TraitColumns, context: TableContext): void {
   if (headerUnit && isConvertible && headerUnits !== units) {
     const message = `the header says ${headerUnit}, but the table's units are set to ${units}.`;
     addError(columns.value, `${message} Use --units ${headerUnits}, or correct the header.`);
+  }
+
+  if (units === 'metric' && !headerUnit && columns.traits[0]!.definition.key === 'Fat') {
+    const values = listPlainNumbers(context, columns.value);
+    const largeValues = values.filter((value) => Math.abs(value) > TYPICAL_FAT_CENTIMETERS);
+    if (largeValues.length > values.length / 2) {
+      addError(columns.value, 'these values may be millimeters. Add (mm) or (cm) to the header.');
+    }
   }
 
   const percentiles = listPlainNumbers(context, columns.percentile);
