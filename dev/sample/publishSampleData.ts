@@ -1,8 +1,8 @@
-import type { AdminClient } from '@/server/src/admin/client';
-import { createFullPicture, createThumbnail } from '@/server/src/publisher/media/pictures';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import type { AdminClient } from '@/server/src/admin/client';
+import { createFullPicture, createThumbnail } from '@/server/src/publisher/media/pictures';
 
 import { BREED_PROFILES, type SampleBreed } from './breedProfiles';
 import { generateCatalog } from './catalog';

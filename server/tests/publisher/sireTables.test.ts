@@ -74,6 +74,10 @@ describe('file formats', () => {
     expect(stderr).toContain(expectedMessage);
   });
 
+  it('keeps a name that is spelled like a blank mark', async () => {
+    expect((await validateTable('Name,Reg\nNA,9001')).catalog.bulls[0].name).toBe('NA');
+  });
+
   it('requires the unit system', async () => {
     const { stderr } = await validateFiles(writeTestFile('a.csv', CLEAN_TABLE), '--breed', 'angus');
 

@@ -96,7 +96,8 @@ export function readBullFields(
     });
   }
 
-  const name = getText('name');
+  // Not `getText`, because a registered name can be spelled like a blank mark, such as NA.
+  const name = collapseWhitespace(getCell(row, fields.name?.[0]));
   const code = readIdentifier('code');
   const regNumber = readIdentifier('regNumber');
   const hasIdentifier = /\d/.test(code + regNumber);
