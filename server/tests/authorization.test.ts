@@ -1,4 +1,5 @@
-import { AUTHORIZATION_HEADER, startTestServer } from './support/testServer';
+import { AUTHORIZATION_HEADER, startTestServer } from '@/tests/support/server/testServer';
+
 import { createAdminClient } from '../src/admin/client';
 
 const ADMIN_ENDPOINTS = [

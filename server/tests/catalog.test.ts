@@ -1,9 +1,8 @@
 import { gunzipSync } from 'node:zlib';
 
 import { catalogMetaSchema } from '@/contract/catalog';
-
-import { buildBull, buildCatalogDraft, buildTraitValue } from './support/factories';
-import { startTestServer } from './support/testServer';
+import { buildBull, buildCatalogDraft, buildTraitValue } from '@/tests/support/server/factories';
+import { startTestServer } from '@/tests/support/server/testServer';
 
 const year = new Date().getUTCFullYear();
 const draft = buildCatalogDraft();

@@ -1,16 +1,15 @@
 import { Client } from 'pg';
 
 import { executeSql } from '@/dev/launcher/database';
-
-import { startDatabaseProxy } from './support/databaseProxy';
-import { buildBull, buildCatalogDraft, buildNewsDraft } from './support/factories';
+import { startDatabaseProxy } from '@/tests/support/server/databaseProxy';
+import { buildBull, buildCatalogDraft, buildNewsDraft } from '@/tests/support/server/factories';
 import {
   addCleanup,
   createTestDatabase,
   startTestGateway,
   startTestServer,
-} from './support/testServer';
-import { waitUntil, waitUntilJobsComplete } from './support/waitUntil';
+} from '@/tests/support/server/testServer';
+import { waitUntil, waitUntilJobsComplete } from '@/tests/support/server/waitUntil';
 
 const LOAD_PATHS = ['/catalog/meta', '/news', '/reps', '/health'];
 const CLIENTS_PER_PATH = 4;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { buildRep } from './support/factories';
-import { AUTHORIZATION_HEADER, startTestServer } from './support/testServer';
+import { buildRep } from '@/tests/support/server/factories';
+import { AUTHORIZATION_HEADER, startTestServer } from '@/tests/support/server/testServer';
 
 const JSON_HEADERS = { ...AUTHORIZATION_HEADER, 'content-type': 'application/json' };
 const JSON_ENDPOINTS = [

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import { AUTHORIZATION_HEADER, startTestServer } from './support/testServer';
+import { AUTHORIZATION_HEADER, startTestServer } from '@/tests/support/server/testServer';
 
 // Larger than two read chunks.
 const video = randomBytes(1_200_000);

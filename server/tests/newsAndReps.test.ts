@@ -1,7 +1,6 @@
 import { newsFeedSchema } from '@/contract/news';
-
-import { buildNewsDraft, buildRep } from './support/factories';
-import { startTestServer } from './support/testServer';
+import { buildNewsDraft, buildRep } from '@/tests/support/server/factories';
+import { startTestServer } from '@/tests/support/server/testServer';
 
 let server;
 

@@ -1,8 +1,7 @@
 import { executeSql } from '@/dev/launcher/database';
-
-import { buildCatalogDraft, buildNewsDraft } from './support/factories';
-import { startTestGateway, startTestServer } from './support/testServer';
-import { waitUntil, waitUntilJobsComplete } from './support/waitUntil';
+import { buildCatalogDraft, buildNewsDraft } from '@/tests/support/server/factories';
+import { startTestGateway, startTestServer } from '@/tests/support/server/testServer';
+import { waitUntil, waitUntilJobsComplete } from '@/tests/support/server/waitUntil';
 
 let gateway;
 let server;

@@ -1,6 +1,6 @@
 import { executeSql } from '@/dev/launcher/database';
+import { startTestServer } from '@/tests/support/server/testServer';
 
-import { startTestServer } from './support/testServer';
 import { MAX_NEW_TOKENS_PER_ADDRESS, MAX_UPDATES_PER_DEVICE } from '../src/push/routes';
 
 // Documentation addresses (RFC 5737), used only as header values.

@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { Agent, request } from 'node:http';
 
+import { buildCatalogDraft, buildRegistration } from '@/tests/support/server/factories';
+import { createTestDatabase, startTestServer } from '@/tests/support/server/testServer';
+
 import { parseConfig } from '../src/config';
-import { buildCatalogDraft, buildRegistration } from './support/factories';
-import { createTestDatabase, startTestServer } from './support/testServer';
 
 const DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/sirebook';
 

@@ -1,5 +1,6 @@
+import { startTestServer } from '@/tests/support/server/testServer';
+
 import { createPicture, getTemplatePath, getTestPath, runCommand, writeTestFile } from './support';
-import { startTestServer } from '../support/testServer';
 
 const HEADER = 'Name,Code,Reg,Breed,BW';
 const ANVIL = 'Anvil,99AN1,9001,Angus,1.2';

@@ -5,11 +5,11 @@ import { buffer } from 'node:stream/consumers';
 import { createTemporaryDatabase, type TemporaryDatabase } from '@/dev/launcher/database';
 import { DEV_PUBLISHER_TOKEN } from '@/dev/launcher/settings';
 import { startPushGateway } from '@/dev/push-gateway';
+import { createAdminClient } from '@/server/src/admin/client';
+import { parseConfig } from '@/server/src/config';
+import { startServer } from '@/server/src/server';
 
 import { buildRegistration } from './factories';
-import { createAdminClient } from '../../src/admin/client';
-import { parseConfig } from '../../src/config';
-import { startServer } from '../../src/server';
 
 export const AUTHORIZATION_HEADER = { authorization: `Bearer ${DEV_PUBLISHER_TOKEN}` };
 
