@@ -1,12 +1,19 @@
 import type { RouteTable } from '../navigation/types';
+import { RepDetailScreen } from './reps/RepDetailScreen';
+import { RepLocatorScreen } from './reps/RepLocatorScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 
 declare module '../navigation/types' {
   interface RouteParams {
+    /** With a `bullId`, texts and emails to a rep ask about that bull. */
+    RepLocator: { bullId: string } | undefined;
+    RepDetail: { repId: string; bullId?: string };
     Settings: undefined;
   }
 }
 
 export const MORE_ROUTES: RouteTable = {
+  RepLocator: { component: RepLocatorScreen },
+  RepDetail: { component: RepDetailScreen },
   Settings: { component: SettingsScreen },
 };

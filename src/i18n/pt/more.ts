@@ -2,5 +2,11 @@ import type { more as english } from '../en/more';
 import type { Translation } from '../translation';
 
 export const more: Translation<typeof english> = {
+  supplier: 'Fornecedor',
   tools: 'Ferramentas',
+  checkAgain: 'Verificar de novo',
+  offline: {
+    title: 'Sem conexão',
+    notice: 'Sem conexão. Mostrando a cópia de {{date}}.',
+  },
 };
