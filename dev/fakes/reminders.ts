@@ -22,6 +22,7 @@ export function createFakeReminders(permission = createFakePermission()): FakeRe
   const openedTargets = createEmitter<ReminderTarget>();
   const remindersByKind: Record<ReminderKind, Reminder[]> = { plan: [], tank: [] };
   return {
+    hasPermission: async () => permission.isGranted(),
     requestPermission: permission.request,
     async replaceReminders(kind, reminders) {
       throwIfFailing('replaceReminders');

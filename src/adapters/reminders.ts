@@ -50,6 +50,7 @@ export function createReminderService(): ReminderService {
   // Overlapping replacements would each cancel the old reminders and then both schedule.
   const mutex = new Mutex();
   return {
+    hasPermission: hasNotificationPermission,
     requestPermission: requestNotificationPermission,
     replaceReminders: (kind, reminders) =>
       mutex.runExclusive(async () => {

@@ -28,6 +28,8 @@ export interface Reminder {
 }
 
 export interface ReminderService {
+  /** Never prompts. */
+  hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
   /**
    * Replaces every pending reminder of `kind`. Ignores past reminders, and keeps only the earliest
