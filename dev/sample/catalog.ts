@@ -70,10 +70,12 @@ function generateMedia(
 export interface CatalogOptions {
   seed: number;
   bullCount: number;
+  /** The breed of every bull after the featured ones. Angus has the most traits, about 32. */
+  onlyBreed?: SampleBreed;
 }
 
 /** Returns an invented catalog. The same options always give the same catalog. */
-export function generateCatalog({ seed, bullCount }: CatalogOptions): Catalog {
+export function generateCatalog({ seed, bullCount, onlyBreed }: CatalogOptions): Catalog {
   const random = createRandom(seed);
   const usedNames = new Set(FEATURED_BULLS.map(({ name }) => name));
   const bulls: Bull[] = [];
@@ -84,7 +86,7 @@ export function generateCatalog({ seed, bullCount }: CatalogOptions): Catalog {
     const isProven = isFeatured || random.nextFloat() < 0.45;
     const { name, breed, bullNumber } = FEATURED_BULLS[index] ?? {
       name: generateBullName(random, usedNames),
-      breed: random.pickItem(WEIGHTED_BREEDS),
+      breed: onlyBreed ?? random.pickItem(WEIGHTED_BREEDS),
       bullNumber: FIRST_GENERATED_BULL_NUMBER + index,
     };
     const profile = BREED_PROFILES[breed];
