@@ -65,6 +65,13 @@ export function createFormatter(language: Language, languageTag: string): Format
     return (value < 0 ? MINUS_SIGN : '') + numberFormat.format(Math.abs(value));
   }
 
+  const formatMonthDay = (date: Date): string => format(date, monthDay, { locale });
+  const formatWeekday = (date: Date): string => format(date, 'EEEE', { locale });
+  const formatTime = (date: Date): string => format(date, 'p', { locale });
+  // date-fns abbreviates `quarta-feira` as `quarta`; three letters is usual in all three languages.
+  const formatWeekdayDate = (date: Date): string =>
+    `${formatWeekday(date).slice(0, 3)}, ${formatMonthDay(date)}`;
+
   return {
     language,
     languageTag,
@@ -76,10 +83,10 @@ export function createFormatter(language: Language, languageTag: string): Format
         ? `${formatNumber(Math.ceil(byteCount / 1e3))} KB`
         : `${formatNumber(byteCount / 1e6, { maxDecimals: 1 })} MB`,
     formatDate: (date) => format(date, datePattern, { locale }),
-    formatMonthDay: (date) => format(date, monthDay, { locale }),
-    formatWeekday: (date) => format(date, 'EEEE', { locale }),
-    formatWeekdayDate: (date) => format(date, `EEE, ${monthDay}`, { locale }),
-    formatTime: (date) => format(date, 'p', { locale }),
-    formatDateTime: (date) => format(date, `EEE, ${monthDay} · p`, { locale }),
+    formatMonthDay,
+    formatWeekday,
+    formatWeekdayDate,
+    formatTime,
+    formatDateTime: (date) => `${formatWeekdayDate(date)} · ${formatTime(date)}`,
   };
 }
