@@ -1,3 +1,13 @@
 import type { RouteTable } from '../../navigation/types';
+import { GestationScreen } from './GestationScreen';
 
-export const GESTATION_ROUTES: RouteTable = {};
+declare module '../../navigation/types' {
+  interface RouteParams {
+    /** `breedingDate` is `yyyy-MM-dd`. */
+    Gestation: { breedingDate?: string } | undefined;
+  }
+}
+
+export const GESTATION_ROUTES: RouteTable = {
+  Gestation: { component: GestationScreen },
+};
