@@ -5,7 +5,9 @@ import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { i18n as I18n } from 'i18next';
 import { type ReactElement, Suspense, useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -18,6 +20,7 @@ import { createI18n } from '@/src/i18n';
 import { type Services, ServicesContext } from '@/src/services';
 
 import { AppShell } from './AppShell';
+import { RecoveryScreen } from './recovery/RecoveryScreen';
 
 const FONTS = {
   Poppins_400Regular,
@@ -28,13 +31,23 @@ const FONTS = {
 
 void preventAutoHideAsync();
 
-export function App({ services }: { services: Services }): ReactElement {
+/** Renders nothing, which keeps the splash screen up, until the fonts are loaded. */
+export function App({ services }: { services: Services }): ReactElement | null {
+  const [i18n] = useState(() => createI18n(getDeviceSettings().lang));
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  useEffect(connectFocusToAppState, []);
+
+  if (!areFontsLoaded && !fontError) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ServicesContext value={services}>
-            <DataProviders />
+            <I18nextProvider i18n={i18n}>
+              <ErrorBoundary FallbackComponent={RecoveryScreen}>
+                <DataProviders i18n={i18n} />
+              </ErrorBoundary>
+            </I18nextProvider>
           </ServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>
@@ -42,24 +55,17 @@ export function App({ services }: { services: Services }): ReactElement {
   );
 }
 
-/** Renders nothing, which keeps the splash screen up, until the fonts and databases are ready. */
-function DataProviders(): ReactElement | null {
-  const [i18n] = useState(() => createI18n(getDeviceSettings().lang));
+function DataProviders({ i18n }: { i18n: I18n }): ReactElement | null {
   const [queryClient] = useState(() => createQueryClient(i18n));
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
   const databases = useOpenedDatabases();
-  useEffect(connectFocusToAppState, []);
-
-  if (!databases || !(areFontsLoaded || fontError)) return null;
+  if (!databases) return null;
   return (
-    <I18nextProvider i18n={i18n}>
-      <DatabasesContext value={databases}>
-        <QueryClientProvider client={queryClient}>
-          <Suspense>
-            <AppShell />
-          </Suspense>
-        </QueryClientProvider>
-      </DatabasesContext>
-    </I18nextProvider>
+    <DatabasesContext value={databases}>
+      <QueryClientProvider client={queryClient}>
+        <Suspense>
+          <AppShell />
+        </Suspense>
+      </QueryClientProvider>
+    </DatabasesContext>
   );
 }

@@ -3,30 +3,30 @@ import { useTranslation } from 'react-i18next';
 
 import { CatalogDownloadPanel } from '@/components/CatalogDownloadPanel';
 import { EmptyState } from '@/components/EmptyState';
-import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { useCatalog } from '@/src/hooks/catalog';
+import { useDatabases } from '@/src/hooks/databases';
 
 import { BullBrowser } from './BullBrowser';
 
 export function BullsScreen(): ReactElement {
   const { t } = useTranslation();
-  const catalogQuery = useCatalog();
-  if (catalogQuery.data) return <BullBrowser catalog={catalogQuery.data} />;
+  const { wasCatalogReset } = useDatabases();
+  const { data: catalog } = useCatalog();
+  if (catalog) return <BullBrowser catalog={catalog} />;
 
+  // The navigator waits for the first read, so an undefined catalog means that the read failed.
+  const isDamaged = wasCatalogReset || catalog === undefined;
+  const textKey = isDamaged ? 'recovery.catalogReset' : 'catalog.missing';
   return (
     <ScreenFrame title={t('common.tabs.bulls')}>
-      {catalogQuery.data === null ? (
-        <EmptyState
-          icon="cow"
-          title={t('catalog.missing.title')}
-          message={t('catalog.missing.message')}
-        >
-          <CatalogDownloadPanel startLabel={t('catalog.download')} />
-        </EmptyState>
-      ) : (
-        <QueryPlaceholder query={catalogQuery} />
-      )}
+      <EmptyState
+        icon="cloud-download-outline"
+        title={t(`${textKey}.title`)}
+        message={t(`${textKey}.message`)}
+      >
+        <CatalogDownloadPanel startLabel={t('catalog.download')} />
+      </EmptyState>
     </ScreenFrame>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useCatalog } from '@/src/hooks/catalog';
+import { useDatabases } from '@/src/hooks/databases';
 import { useHasSkippedFirstRun } from '@/src/hooks/settings';
 
 import { renderScreens, Stack, STACK_OPTIONS } from './stack';
@@ -10,9 +11,10 @@ import { FirstRunScreen } from '../onboarding/FirstRunScreen';
 export function RootNavigator(): ReactElement | null {
   const catalogQuery = useCatalog();
   const hasSkippedFirstRun = useHasSkippedFirstRun();
+  const { wasCatalogReset } = useDatabases();
   if (!catalogQuery.isFetched) return null;
 
-  const isFirstRun = catalogQuery.data === null && !hasSkippedFirstRun;
+  const isFirstRun = catalogQuery.data === null && !hasSkippedFirstRun && !wasCatalogReset;
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       {isFirstRun ? (

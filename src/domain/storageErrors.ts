@@ -2,3 +2,7 @@
 export function isDiskFullError(error: unknown): boolean {
   return /disk is full|no space left|ENOSPC|enough space/i.test(String(error));
 }
+
+export function isCorruptionError(error: unknown): boolean {
+  return /malformed|not a database|quick_check/i.test(String(error));
+}

@@ -1,6 +1,12 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 
-import { type Databases, openDatabases } from '@/src/db/openDatabases';
+import {
+  closeDatabases,
+  type Databases,
+  openDatabases,
+  UserDataError,
+  type UserDataFailure,
+} from '@/src/db/openDatabases';
 import { useServices } from '@/src/services';
 
 export const DatabasesContext = createContext<Databases | null>(null);
@@ -16,11 +22,18 @@ export function useOpenedDatabases(): Databases | null {
   const { database } = useServices();
   const [result, setResult] = useState<{ databases?: Databases; error?: unknown }>({});
   useEffect(() => {
-    openDatabases(database).then(
+    const opening = openDatabases(database);
+    opening.then(
       (databases) => setResult({ databases }),
       (error: unknown) => setResult({ error }),
     );
+    return () => void opening.then(closeDatabases).catch(() => undefined);
   }, [database]);
   if (result.error) throw result.error;
   return result.databases ?? null;
+}
+
+/** Returns why `user.db` could not be opened, or null for any other error. */
+export function getUserDataFailure(error: unknown): UserDataFailure | null {
+  return error instanceof UserDataError ? error.failure : null;
 }

@@ -21,7 +21,9 @@ interface RenderAppOptions {
   /** `installed` has the catalog, `skipped` left the first run without it, `fresh` is a new install. */
   state?: 'installed' | 'skipped' | 'fresh';
   /** Runs before the launch, to store data and set up the fakes and the server. */
-  prepare?: (context: Databases & { services: FakeServices; server: TestServer }) => unknown;
+  prepare?: (
+    context: Databases & { services: FakeServices; server: TestServer; directory: string },
+  ) => unknown;
 }
 
 type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -49,11 +51,12 @@ export async function renderApp(options: RenderAppOptions = {}) {
     await updateCatalog({ ...services, ...databases, signal, onProgress: () => undefined });
   }
   if (state === 'skipped') await hasSkippedFirstRunEntry.write(databases.userDatabase, true);
-  await prepare?.({ ...databases, services, server });
+  await prepare?.({ ...databases, services, server, directory });
 
   await launchApp(services);
   return {
     ...databases,
+    directory,
     services,
     server,
     restartApp: async () => {

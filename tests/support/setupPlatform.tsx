@@ -55,3 +55,9 @@ jest.mock('zustand', () => {
 });
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// Real SQLite and HTTP calls settle between a test's steps, so their updates cannot be inside act.
+const logError = console.error;
+console.error = (message, ...details) => {
+  if (!String(message).includes('not wrapped in act')) logError(message, ...details);
+};

@@ -32,7 +32,9 @@ export function createNodeDatabaseService(directory: string): DatabaseService {
   return {
     open: (name) => callSqlite(() => openConnection(path.join(directory, name))),
     async deleteCatalogFile() {
-      rmSync(path.join(directory, 'catalog.db'), { force: true });
+      for (const name of ['catalog.db', 'catalog.db-wal', 'catalog.db-shm']) {
+        rmSync(path.join(directory, name), { force: true });
+      }
     },
     async archiveUserFile() {
       renameSync(path.join(directory, 'user.db'), path.join(directory, `user-${Date.now()}.db`));

@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { closeDatabases, type Databases } from '@/src/db/openDatabases';
+import { DISK_FULL_ERROR } from '@/tests/support/failingDatabase';
+import { pressButton, renderApp } from '@/tests/support/renderApp';
+
+/** Overwrites the file with 0xFF from `startOffset`: 0 destroys the header, 4096 only the pages. */
+function corruptFile(name: string, startOffset: number) {
+  return async (context: Databases & { directory: string }) => {
+    await closeDatabases(context);
+    const filePath = path.join(context.directory, name);
+    writeFileSync(filePath, readFileSync(filePath).fill(0xff, startOffset));
+  };
+}
+
+// React logs every error that a boundary catches.
+beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => undefined));
+afterEach(() => jest.mocked(console.error).mockRestore());
+
+it.each([0, 4096])(
+  'downloads again when catalog.db is corrupt from offset %i',
+  async (startOffset) => {
+    await renderApp({ prepare: corruptFile('catalog.db', startOffset) });
+    await screen.findByText('Download the catalog again');
+
+    await pressButton('Download catalog');
+
+    expect(await screen.findByText('Cedar Rim Landmark')).toBeOnTheScreen();
+  },
+);
+
+it('downloads again when a stored bull is not valid JSON', async () => {
+  await renderApp({
+    prepare: ({ catalogDatabase }) => catalogDatabase.run("UPDATE bulls SET document = '{'"),
+  });
+  await screen.findByText('Download the catalog again');
+
+  await pressButton('Download catalog');
+
+  expect(await screen.findByText('Cedar Rim Landmark')).toBeOnTheScreen();
+});
+
+it.each([0, 4096])('explains a user.db that is corrupt from offset %i', async (startOffset) => {
+  await renderApp({ prepare: corruptFile('user.db', startOffset) });
+
+  expect(screen.getByText('Your data could not be read')).toBeOnTheScreen();
+});
+
+it('keeps a corrupt user.db when the user starts with no data', async () => {
+  const { directory } = await renderApp({ prepare: corruptFile('user.db', 0) });
+  const corruptBytes = readFileSync(path.join(directory, 'user.db'));
+
+  await pressButton('Start with no data');
+
+  await screen.findByText('Cedar Rim Landmark');
+  const archiveName = readdirSync(directory).find((name) => /^user-\d+\.db$/.test(name));
+  expect(readFileSync(path.join(directory, archiveName!)).equals(corruptBytes)).toBe(true);
+});
+
+it('asks for an app update when user.db has a newer schema', async () => {
+  await renderApp({
+    prepare: ({ userDatabase }) => userDatabase.execute('PRAGMA user_version = 99'),
+  });
+
+  expect(screen.getByText('Update Sirebook')).toBeOnTheScreen();
+});
+
+it('names a full disk at launch', async () => {
+  await renderApp({
+    prepare: ({ services }) =>
+      jest.spyOn(services.database, 'open').mockRejectedValue(DISK_FULL_ERROR),
+  });
+
+  expect(screen.getByText('Your phone is out of storage')).toBeOnTheScreen();
+});
+
+it('restarts after a render error', async () => {
+  const { services } = await renderApp({
+    prepare: ({ services }) =>
+      jest.spyOn(services.network, 'getState').mockImplementation(() => {
+        throw new Error('render failed');
+      }),
+  });
+  await screen.findByText('Something went wrong');
+  jest.mocked(services.network.getState).mockRestore();
+
+  await pressButton('Restart Sirebook');
+
+  expect(await screen.findByText('Cedar Rim Landmark')).toBeOnTheScreen();
+});
