@@ -1,6 +1,6 @@
 import type { Breed } from '@/contract/breeds';
 import { TRAIT_GROUPS, type TraitDef, type TraitGroup } from '@/contract/catalog';
-import { roundToDecimals } from '@/contract/units';
+import { findUnitConversion, roundToDecimals, type UnitSystem } from '@/contract/units';
 
 import type { CatalogBull, InstalledCatalog } from './catalog';
 
@@ -39,6 +39,27 @@ export function getTraitAbbreviation(traitDef: TraitDef): string {
   return traitDef.abbreviation ?? traitDef.key;
 }
 
+export interface DisplayUnit {
+  unit: string;
+  /** Display units per catalog unit. */
+  factor: number;
+  /** The same in both systems, because the publisher rounds a metric table's values to it. */
+  maxDecimals: number;
+}
+
+export function getDisplayUnit(traitDef: TraitDef, units: UnitSystem): DisplayUnit {
+  const conversion = units === 'metric' ? findUnitConversion(traitDef.unit) : undefined;
+  return {
+    unit: conversion?.metricUnit ?? traitDef.unit,
+    factor: conversion?.factor ?? 1,
+    maxDecimals: traitDef.maxDecimals ?? DEFAULT_MAX_DECIMALS,
+  };
+}
+
+export function convertToDisplayUnit(catalogValue: number, displayUnit: DisplayUnit): number {
+  return roundToDecimals(catalogValue * displayUnit.factor, displayUnit.maxDecimals);
+}
+
 export interface DisplayValue {
   value: number;
   minDecimals: number;
@@ -46,12 +67,16 @@ export interface DisplayValue {
 }
 
 /** Whole numbers have no decimals (94), and small fractions keep trailing zeros (0.50). */
-export function getDisplayValue(value: number, traitDef: TraitDef): DisplayValue {
-  const maxDecimals = traitDef.maxDecimals ?? DEFAULT_MAX_DECIMALS;
-  const roundedValue = roundToDecimals(value, maxDecimals);
-  const isSmallFraction = Math.abs(roundedValue) < 10 && !Number.isInteger(roundedValue);
+export function getDisplayValue(
+  catalogValue: number,
+  traitDef: TraitDef,
+  units: UnitSystem,
+): DisplayValue {
+  const displayUnit = getDisplayUnit(traitDef, units);
+  const value = convertToDisplayUnit(catalogValue, displayUnit);
+  const isSmallFraction = Math.abs(value) < 10 && !Number.isInteger(value);
   const minDecimals = isSmallFraction ? (traitDef.maxDecimals ?? 0) : 0;
-  return { value: roundedValue, minDecimals, maxDecimals };
+  return { value, minDecimals, maxDecimals: displayUnit.maxDecimals };
 }
 
 /** Returns a bar length from 0.01 to 1; percentile 1 is the longest. */

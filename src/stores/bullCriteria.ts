@@ -1,17 +1,15 @@
 import { create } from 'zustand';
 
-import type { BullFilter } from '@/src/domain/bullSearch';
+import { type BullFilter, EMPTY_FILTER } from '@/src/domain/bullFilter';
 import { type BullSort, DEFAULT_SORT } from '@/src/domain/bullSort';
+import type { SearchCriteria } from '@/src/domain/savedSearch';
 
-interface BullCriteriaState {
-  filter: BullFilter;
-  sort: BullSort;
+interface BullCriteriaState extends SearchCriteria {
   updateFilter: (changes: Partial<BullFilter>) => void;
   clearFilter: () => void;
   setSort: (sort: BullSort) => void;
+  setCriteria: (criteria: SearchCriteria) => void;
 }
-
-const EMPTY_FILTER: BullFilter = { query: '', breeds: [] };
 
 export const useBullCriteriaStore = create<BullCriteriaState>((set) => ({
   filter: EMPTY_FILTER,
@@ -19,4 +17,5 @@ export const useBullCriteriaStore = create<BullCriteriaState>((set) => ({
   updateFilter: (changes) => set((state) => ({ filter: { ...state.filter, ...changes } })),
   clearFilter: () => set({ filter: EMPTY_FILTER }),
   setSort: (sort) => set({ sort }),
+  setCriteria: (criteria) => set(criteria),
 }));

@@ -1,3 +1,12 @@
+import { SavedSearchesScreen } from './SavedSearchesScreen';
 import type { RouteTable } from '../../navigation/types';
 
-export const SAVED_SEARCH_ROUTES: RouteTable = {};
+declare module '../../navigation/types' {
+  interface RouteParams {
+    SavedSearches: undefined;
+  }
+}
+
+export const SAVED_SEARCH_ROUTES: RouteTable = {
+  SavedSearches: { component: SavedSearchesScreen },
+};

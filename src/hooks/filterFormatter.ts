@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import type { TraitDef } from '@/contract/catalog';
+import type { BullFilter } from '@/src/domain/bullFilter';
+import type { InstalledCatalog } from '@/src/domain/catalog';
+import type { TraitRange } from '@/src/domain/traitRange';
+import { getTraitAbbreviation } from '@/src/domain/traits';
+
+import { useTraitFormatter } from './traitFormatter';
+
+/** Returns a function that writes a filter as `“cedar” · Angus · CED ≥ 10% · BW ≤ 1 lb`. */
+export function useDescribeFilter(catalog: InstalledCatalog | null): (filter: BullFilter) => string {
+  const { t } = useTranslation();
+  const { formatBound } = useTraitFormatter();
+
+  const describeBounds = ({ min, max }: TraitRange, traitDef: TraitDef): string => {
+    if (min === null) return max === null ? '' : `≤ ${formatBound(max, traitDef)}`;
+    if (max === null) return `≥ ${formatBound(min, traitDef)}`;
+    return t('filters.between', {
+      min: formatBound(min, traitDef),
+      max: formatBound(max, traitDef),
+    });
+  };
+  const describeRange = (range: TraitRange): string => {
+    const traitDef = catalog?.traitDefsByKey.get(range.traitKey);
+    if (!traitDef) return '';
+    const percentile = range.maxPercentile;
+    const limits = [
+      describeBounds(range, traitDef),
+      percentile === null ? '' : t('filters.inTopPercent', { percentile }),
+    ];
+    return `${getTraitAbbreviation(traitDef)} ${limits.filter(Boolean).join(', ')}`;
+  };
+
+  return ({ query, breeds, ranges, isOnHandOnly }) =>
+    [
+      query.trim() && `“${query.trim()}”`,
+      breeds.map((breed) => t(`bulls.breeds.${breed}`)).join(', '),
+      isOnHandOnly && t('filters.onHand.summary'),
+      ...ranges.map(describeRange),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+}

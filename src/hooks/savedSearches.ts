@@ -1,0 +1,50 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+
+import { deleteSavedSearch, readSavedSearches, writeSavedSearch } from '@/src/db/savedSearches';
+import type { SavedSearch, SavedSearchDraft } from '@/src/domain/savedSearch';
+import type { SqlExecutor } from '@/src/services/database';
+
+import { useDatabases } from './databases';
+
+const SAVED_SEARCHES_KEY = ['savedSearches'];
+
+export function useSavedSearches(): UseQueryResult<SavedSearch[]> {
+  const { userDatabase } = useDatabases();
+  return useQuery({ queryKey: SAVED_SEARCHES_KEY, queryFn: () => readSavedSearches(userDatabase) });
+}
+
+function useSavedSearchMutation<Input>(
+  write: (transaction: SqlExecutor, input: Input) => Promise<void>,
+): UseMutationResult<void, Error, Input> {
+  const { userDatabase } = useDatabases();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input) => userDatabase.runTransaction((transaction) => write(transaction, input)),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: SAVED_SEARCHES_KEY }),
+  });
+}
+
+function insertDraft(transaction: SqlExecutor, draft: SavedSearchDraft): Promise<void> {
+  const createdAt = new Date().toISOString();
+  return writeSavedSearch(transaction, { ...draft, id: randomUUID(), createdAt });
+}
+
+export function useCreateSavedSearch(): UseMutationResult<void, Error, SavedSearchDraft> {
+  return useSavedSearchMutation(insertDraft);
+}
+
+/** Stores a renamed search, or restores a deleted one. */
+export function useWriteSavedSearch(): UseMutationResult<void, Error, SavedSearch> {
+  return useSavedSearchMutation(writeSavedSearch);
+}
+
+export function useDeleteSavedSearch(): UseMutationResult<void, Error, string> {
+  return useSavedSearchMutation(deleteSavedSearch);
+}
