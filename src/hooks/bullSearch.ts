@@ -6,6 +6,8 @@ import { type BullSort, getAvailableSort, sortBulls } from '@/src/domain/bullSor
 import type { InstalledCatalog } from '@/src/domain/catalog';
 import { useBullCriteriaStore } from '@/src/stores/bullCriteria';
 
+import { useBullIdsOnHand } from './tanks';
+
 /** The current sort, or the name when the sorted trait has left the catalog. */
 export function useBullSort(catalog: InstalledCatalog): BullSort {
   const sort = useBullCriteriaStore((state) => state.sort);
@@ -24,7 +26,7 @@ export function useBullFilter(catalog: InstalledCatalog): BullFilter {
 export function useBullSearch(catalog: InstalledCatalog): BullSearchResult {
   const sort = useBullSort(catalog);
   const filter = useBullFilter(catalog);
-  const bullIdsOnHand = NO_IDS;
+  const bullIdsOnHand = useBullIdsOnHand();
   const { ranges } = filter;
   const sortedBulls = useMemo(() => sortBulls(catalog.bulls, sort), [catalog, sort]);
   const rangeMatches = useMemo(() => applyRanges(sortedBulls, ranges), [sortedBulls, ranges]);
@@ -33,4 +35,3 @@ export function useBullSearch(catalog: InstalledCatalog): BullSearchResult {
     [rangeMatches, filter, bullIdsOnHand],
   );
 }
-const NO_IDS = new Set<string>();

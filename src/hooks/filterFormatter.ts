@@ -9,7 +9,9 @@ import { getTraitAbbreviation } from '@/src/domain/traits';
 import { useTraitFormatter } from './traitFormatter';
 
 /** Returns a function that writes a filter as `“cedar” · Angus · CED ≥ 10% · BW ≤ 1 lb`. */
-export function useDescribeFilter(catalog: InstalledCatalog | null): (filter: BullFilter) => string {
+export function useDescribeFilter(
+  catalog: InstalledCatalog | null,
+): (filter: BullFilter) => string {
   const { t } = useTranslation();
   const { formatBound } = useTraitFormatter();
 

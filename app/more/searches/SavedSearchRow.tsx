@@ -11,9 +11,14 @@ import { getLocalizedText } from '@/contract/languages';
 import type { BullFilter } from '@/src/domain/bullFilter';
 import { searchBulls } from '@/src/domain/bullSearch';
 import type { InstalledCatalog } from '@/src/domain/catalog';
-import { resolveSavedSearch, type SavedSearch, type SearchCriteria } from '@/src/domain/savedSearch';
+import {
+  resolveSavedSearch,
+  type SavedSearch,
+  type SearchCriteria,
+} from '@/src/domain/savedSearch';
 import { useDescribeFilter } from '@/src/hooks/filterFormatter';
 import { useFormatter } from '@/src/hooks/formatter';
+import { useBullIdsOnHand } from '@/src/hooks/tanks';
 import { createThemedStyles } from '@/src/hooks/theme';
 import { requestConfirmation } from '@/src/stores/confirmation';
 
@@ -42,7 +47,12 @@ export function SavedSearchRow(props: SavedSearchRowProps): ReactElement {
     .join(', ');
   const actions: SheetAction[] = [
     { icon: 'pencil-outline', title: t('searches.rename'), onPress: onRename },
-    { icon: 'trash-can-outline', title: t('common.delete'), isDestructive: true, onPress: onDelete },
+    {
+      icon: 'trash-can-outline',
+      title: t('common.delete'),
+      isDestructive: true,
+      onPress: onDelete,
+    },
   ];
 
   const confirmPartialSearch = (): Promise<boolean> =>
@@ -98,7 +108,7 @@ function MatchCount(props: { catalog: InstalledCatalog; filter: BullFilter }): R
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber } = useFormatter();
-  const bullIdsOnHand = NO_IDS;
+  const bullIdsOnHand = useBullIdsOnHand();
   const count = searchBulls(props.catalog.bulls, props.filter, bullIdsOnHand).bulls.length;
   return (
     <View style={styles.count}>
@@ -129,4 +139,3 @@ const useStyles = createThemedStyles((palette) => ({
   count: { alignItems: 'flex-end' },
   menuButton: { marginRight: -SPACE.md },
 }));
-const NO_IDS = new Set<string>();

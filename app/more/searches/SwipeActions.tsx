@@ -1,8 +1,6 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
-import Swipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { SheetAction } from '@/components/ActionSheet';
 import { AppText } from '@/components/AppText';
