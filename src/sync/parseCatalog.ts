@@ -17,7 +17,10 @@ import {
 import { splitIntoChunks } from '@/src/domain/chunks';
 
 const BULLS_PER_TASK = 200;
-const TRAIT_VALUES_PER_TASK = 2_500;
+const TRAIT_VALUES_PER_TASK = 10_000;
+
+// Compiling makes the same validation more than ten times faster without a JIT.
+const compiledTraitValueSchema = z.compile(traitValueSchema);
 
 const unknownArraySchema = z.custom<unknown[]>(Array.isArray);
 
@@ -57,7 +60,7 @@ export async function parseCatalog(json: string, meta: CatalogMeta): Promise<Sto
 
   const traitKeys = new Set(traitDefs.map((traitDef) => traitDef.key));
   await processInChunks(traitValues, TRAIT_VALUES_PER_TASK, (item) => {
-    const traitValue = traitValueSchema.parse(item);
+    const traitValue = compiledTraitValueSchema.parse(item);
     const bull = bullsById.get(traitValue.bullId);
     if (!bull || !traitKeys.has(traitValue.traitKey)) {
       throw new Error(`unknown bullId ${traitValue.bullId} or traitKey ${traitValue.traitKey}`);
