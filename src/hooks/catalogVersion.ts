@@ -1,7 +1,13 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import type { CatalogMeta } from '@/contract/catalog';
 import { serverMetaEntry } from '@/src/db/catalog';
+import { outdatedDownloadEntry } from '@/src/db/push';
 import { useServices } from '@/src/services';
 import { refreshServerMeta } from '@/src/sync/updateCatalog';
 
@@ -10,6 +16,7 @@ import { useDatabases } from './databases';
 import { useNetworkState } from './network';
 
 export const SERVER_META_KEY = ['serverMeta'];
+const OUTDATED_DOWNLOAD_KEY = [...SERVER_META_KEY, 'outdatedDownload'];
 const VERSION_CHECK_KEY = ['versionCheck'];
 
 /** Returns the last known description of the server's catalog. */
@@ -26,7 +33,38 @@ export function useServerMeta(): CatalogMeta | null {
 export function useIsUpdateAvailable(): boolean {
   const { data: catalog } = useCatalog();
   const serverMeta = useServerMeta();
-  return Boolean(catalog && serverMeta && serverMeta.version !== catalog.version);
+  const { catalogDatabase } = useDatabases();
+  const { data: outdatedDownload } = useQuery({
+    queryKey: OUTDATED_DOWNLOAD_KEY,
+    queryFn: () => outdatedDownloadEntry.read(catalogDatabase),
+  });
+  if (!catalog) return false;
+  if (outdatedDownload === catalog.downloadedAt) return true;
+  return serverMeta !== null && serverMeta.version !== catalog.version;
+}
+
+/**
+ * Handles a data push, whose version may be absent. The installed catalog then counts as outdated
+ * until it is replaced or a version check succeeds, so the banner needs no connection.
+ */
+export function useAnnounceVersion(): UseMutationResult<void, Error, string | undefined> {
+  const { catalogDatabase } = useDatabases();
+  const { data: catalog } = useCatalog();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (version) => {
+      // A check that started before the push would report the previous version.
+      await queryClient.cancelQueries({ queryKey: VERSION_CHECK_KEY });
+      if (catalog && catalog.version !== version) {
+        await outdatedDownloadEntry.write(catalogDatabase, catalog.downloadedAt);
+      }
+    },
+    onSettled: () =>
+      Promise.all([
+        queryClient.invalidateQueries({ queryKey: OUTDATED_DOWNLOAD_KEY }),
+        queryClient.invalidateQueries({ queryKey: VERSION_CHECK_KEY }),
+      ]),
+  });
 }
 
 interface VersionCheck {
@@ -45,6 +83,7 @@ export function useVersionCheck(): VersionCheck {
     queryKey: VERSION_CHECK_KEY,
     queryFn: async ({ signal }) => {
       const meta = await refreshServerMeta({ serverUrl, catalogDatabase }, signal);
+      await outdatedDownloadEntry.write(catalogDatabase, null);
       await queryClient.invalidateQueries({ queryKey: SERVER_META_KEY });
       return meta;
     },

@@ -5,6 +5,7 @@ import { LanguagePicker } from '@/components/LanguagePicker';
 import { ScreenFrame } from '@/components/ScreenFrame';
 
 import { CatalogSettings } from './CatalogSettings';
+import { NotificationSettings } from './NotificationSettings';
 import { ThemeSettings } from './ThemeSettings';
 
 export function SettingsScreen(): ReactElement {
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactElement {
     <ScreenFrame title={t('settings.title')}>
       <LanguagePicker />
       <ThemeSettings />
+      <NotificationSettings />
       <CatalogSettings />
     </ScreenFrame>
   );

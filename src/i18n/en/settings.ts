@@ -11,4 +11,15 @@ export const settings = {
   version: 'Version',
   published: 'Published',
   downloaded: 'Downloaded',
+  notifications: {
+    title: 'Notifications',
+    news: 'Supplier news',
+    newsHint: 'New sires, sales and tips',
+    data: 'Catalog updates',
+    dataHint: 'When new genetic data is ready to download',
+    awaitingCatalog: 'Notifications start after your first catalog download.',
+    noToken: 'This phone is not receiving notifications. News still loads when you open it.',
+    enable: 'Turn on',
+    failed: 'Saved on this phone. Your choices take effect once you are connected.',
+  },
 } as const;

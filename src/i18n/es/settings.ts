@@ -14,4 +14,15 @@ export const settings: Translation<typeof english> = {
   version: 'Versión',
   published: 'Publicado',
   downloaded: 'Descargado',
+  notifications: {
+    title: 'Notificaciones',
+    news: 'Noticias del proveedor',
+    newsHint: 'Nuevos toros, remates y consejos',
+    data: 'Actualizaciones del catálogo',
+    dataHint: 'Cuando haya datos genéticos nuevos para descargar',
+    awaitingCatalog: 'Las notificaciones comienzan tras la primera descarga del catálogo.',
+    noToken: 'Este teléfono no recibe notificaciones. Las noticias se cargan al abrirlas.',
+    enable: 'Activar',
+    failed: 'Guardado en este teléfono. Sus preferencias se aplicarán cuando haya conexión.',
+  },
 };

@@ -14,4 +14,16 @@ export const settings: Translation<typeof english> = {
   version: 'Versão',
   published: 'Publicado',
   downloaded: 'Baixado',
+  notifications: {
+    title: 'Notificações',
+    news: 'Notícias do fornecedor',
+    newsHint: 'Novos touros, leilões e dicas',
+    data: 'Atualizações do catálogo',
+    dataHint: 'Quando houver novos dados genéticos para baixar',
+    awaitingCatalog: 'As notificações começam após o primeiro download do catálogo.',
+    noToken:
+      'Este celular não está recebendo notificações. As notícias carregam quando você as abre.',
+    enable: 'Ativar',
+    failed: 'Salvo neste celular. Suas escolhas valem assim que houver conexão.',
+  },
 };

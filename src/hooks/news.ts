@@ -1,0 +1,53 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import type { NewsItem } from '@/contract/news';
+import { fetchNewsTranslations } from '@/src/api/news';
+import { addReadNewsIds, listReadNewsIds, newsEntry } from '@/src/db/news';
+import { selectNewsItems } from '@/src/domain/news';
+import { useServices } from '@/src/services';
+
+import { type CachedResource, useCachedResource } from './cachedResource';
+import { useDatabases } from './databases';
+import { useSettings } from './settings';
+
+const NEWS_KEY = ['news'];
+export const NEWS_REFRESH_KEY = ['newsRefresh'];
+const READ_NEWS_IDS_KEY = ['readNewsIds'];
+
+/** `body` holds each item once, in the app's language or else in English. */
+export function useNews({ isEnabled = true } = {}): CachedResource<NewsItem[]> {
+  const { serverUrl } = useServices();
+  const { lang } = useSettings();
+  const resource = useCachedResource({
+    cacheKey: NEWS_KEY,
+    refreshKey: [...NEWS_REFRESH_KEY, lang],
+    entry: newsEntry,
+    fetchBody: (signal) => fetchNewsTranslations(serverUrl, lang, signal),
+    isEnabled,
+  });
+  return { ...resource, body: resource.body && selectNewsItems(resource.body, lang) };
+}
+
+export function useUnreadNewsIds(items: NewsItem[] = []): string[] {
+  const { userDatabase } = useDatabases();
+  const { data: readIds } = useQuery({
+    queryKey: READ_NEWS_IDS_KEY,
+    queryFn: async () => new Set(await listReadNewsIds(userDatabase)),
+  });
+  return readIds ? items.map((item) => item.id).filter((id) => !readIds.has(id)) : [];
+}
+
+export function useMarkNewsRead(): UseMutationResult<void, Error, string[]> {
+  const { userDatabase } = useDatabases();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (newsIds) =>
+      userDatabase.runTransaction((transaction) => addReadNewsIds(transaction, newsIds)),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: READ_NEWS_IDS_KEY }),
+  });
+}
