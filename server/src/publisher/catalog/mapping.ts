@@ -90,7 +90,7 @@ function describeIssue({ path: keys, message }: z.core.$ZodIssue): string {
 }
 
 export async function readMapping(filePath: string): Promise<Mapping> {
-  const text = decodeText(await readInputFile(filePath));
+  const text = decodeText(filePath, await readInputFile(filePath));
   const document = parseDocument(text, { schema: 'failsafe' });
   const [syntaxError] = document.errors;
   if (syntaxError) {

@@ -1,5 +1,5 @@
 import iconv from 'iconv-lite';
-import { isUtf8 } from 'node:buffer';
+import { chardet } from 'jschardet';
 import { readFile, stat } from 'node:fs/promises';
 
 import { InputError } from '../report';
@@ -18,9 +18,15 @@ export async function readInputFile(filePath: string): Promise<Buffer> {
   return readFile(filePath);
 }
 
-/** Decodes the three encodings that Excel saves in English, Spanish and Portuguese. */
-export function decodeText(bytes: Buffer): string {
-  const isUtf16 = bytes.subarray(0, 4).includes(0);
-  const encoding = isUtf16 ? 'utf-16' : isUtf8(bytes) ? 'utf-8' : 'windows-1252';
+// The encodings that Excel saves in English, Spanish and Portuguese. With more candidates, a short
+// table is often taken for Central European text, which turns `ñ` into `ń`.
+const DETECTION_OPTIONS = {
+  includeEncodings: ['utf-8', 'cp1252', 'utf-16', 'utf-16-le', 'utf-16-be'],
+  maxBytes: MAX_FILE_BYTES,
+};
+
+export function decodeText(filePath: string, bytes: Buffer): string {
+  const { encoding } = chardet.detect(bytes, DETECTION_OPTIONS);
+  if (!encoding) throw new InputError(`${filePath}: the file is not readable text.`);
   return iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
 }

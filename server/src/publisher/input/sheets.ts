@@ -112,5 +112,5 @@ export async function readSheets(filePath: string, options: SheetOptions): Promi
   if (signature === LEGACY_EXCEL_SIGNATURE) throw createFormatError(filePath);
   if (signature === ZIP_SIGNATURE) return parseWorkbook(filePath, bytes, options);
   // Some exports end with the DOS end-of-file character.
-  return [parseCsv(filePath, decodeText(bytes).replace(/\x1a$/, ''), options)];
+  return [parseCsv(filePath, decodeText(filePath, bytes).replace(/\x1a$/, ''), options)];
 }
