@@ -1,43 +1,75 @@
 import { Image } from 'expo-image';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { CORNER_RADIUS, PHOTO_ASPECT_RATIO } from '@/constants/theme';
+import { useNetworkState } from '@/src/hooks/network';
 import { usePictureUri } from '@/src/hooks/pictures';
 import { createThemedStyles } from '@/src/hooks/theme';
 
 import { BullSilhouette } from './BullSilhouette';
+
+const ASPECT_RATIO_TOLERANCE = 0.01;
+const BACKDROP_BLUR_RADIUS = 16;
 
 interface PictureProps {
   /** A picture URL as the server sent it. */
   url: string | null | undefined;
   /** A smaller copy, shown until `url` loads. */
   previewUrl?: string;
+  /** Drawn over the silhouette when `url` fails to load and there is no `previewUrl`. */
+  failureOverlay?: ReactNode;
+  /** Gives the frame the picture's own shape, within this size, once the picture has loaded. */
+  maxSize?: { width: number; height: number };
   style?: StyleProp<ViewStyle>;
 }
 
-/** A 4:3 frame that never crops its picture, and shows a silhouette until one is displayed. */
-export function Picture({ url, previewUrl, style }: PictureProps): ReactElement {
+/**
+ * A 4:3 frame that never crops its picture, and shows a silhouette until one is displayed.
+ * A blurred copy fills the margins beside a picture of another shape.
+ */
+export function Picture(props: PictureProps): ReactElement {
+  const { url, previewUrl, failureOverlay, maxSize, style } = props;
   const styles = useStyles();
   const uri = usePictureUri(url);
-  const previewUri = usePictureUri(previewUrl);
-  const [loadedUri, setLoadedUri] = useState<string>();
-  const isLoaded = uri !== undefined && loadedUri === uri;
+  const [loaded, setLoaded] = useState<{ url: PictureProps['url']; aspectRatio: number }>();
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
+
+  // A failed picture is requested again when its address or the connection changes.
+  const attemptKey = `${useNetworkState()} ${uri}`;
+  const hasFailed = failedAttemptKey === attemptKey;
+  if (failedAttemptKey !== undefined && !hasFailed) setFailedAttemptKey(undefined);
+
+  const isLoaded = loaded !== undefined && loaded.url === url && !hasFailed;
+  const aspectRatio = isLoaded ? loaded.aspectRatio : PHOTO_ASPECT_RATIO;
+  const hasMargins = Math.abs(aspectRatio - PHOTO_ASPECT_RATIO) > ASPECT_RATIO_TOLERANCE;
+  const fittedShape = maxSize && {
+    aspectRatio,
+    width: Math.min(maxSize.width, maxSize.height * aspectRatio),
+  };
+
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, style, fittedShape]}>
       {!isLoaded && <BullSilhouette />}
-      {!isLoaded && previewUri !== undefined && (
-        <Image source={previewUri} contentFit="contain" style={StyleSheet.absoluteFill} />
+      {!isLoaded && previewUrl !== undefined && <Picture url={previewUrl} style={styles.preview} />}
+      {hasMargins && !maxSize && (
+        <Image source={uri} blurRadius={BACKDROP_BLUR_RADIUS} style={styles.backdrop} />
       )}
-      {uri !== undefined && (
+      {uri !== undefined && !hasFailed && (
         <Image
           source={uri}
-          recyclingKey={uri}
+          recyclingKey={url}
           contentFit="contain"
+          // A fitted picture can be zoomed, which needs its full resolution.
+          allowDownscaling={!maxSize}
           style={StyleSheet.absoluteFill}
-          onLoad={() => setLoadedUri(uri)}
+          onLoad={({ source }) =>
+            setLoaded({ url, aspectRatio: source.width / source.height || PHOTO_ASPECT_RATIO })
+          }
+          onError={() => setFailedAttemptKey(attemptKey)}
         />
       )}
+      {hasFailed && previewUrl === undefined && failureOverlay}
     </View>
   );
 }
@@ -49,4 +81,6 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.surface,
     overflow: 'hidden',
   },
+  preview: { position: 'absolute', width: '100%', borderRadius: 0 },
+  backdrop: { position: 'absolute', inset: -BACKDROP_BLUR_RADIUS, opacity: 0.7 },
 }));

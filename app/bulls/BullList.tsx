@@ -10,7 +10,10 @@ import { SPACE } from '@/constants/theme';
 import type { TraitDef } from '@/contract/catalog';
 import { hasMixedBreeds } from '@/src/domain/bullSearch';
 import type { CatalogBull } from '@/src/domain/catalog';
+import { useToggleComparedBull } from '@/src/hooks/comparison';
+import { useComparisonStore } from '@/src/stores/comparison';
 
+import { ComparisonTray } from './compare/ComparisonTray';
 import { useAppNavigation } from '../navigation/types';
 
 // By default FlashList keeps the first visible row in view when the data is reordered.
@@ -22,13 +25,17 @@ interface BullListProps {
   traitDef: TraitDef | undefined;
   /** The list scrolls to the top when this changes. */
   scrollResetKey: string;
-  emptyState: ReactElement;
+  emptyState?: ReactElement;
+  /** Scrolls with the list, below its last row. */
+  footer?: ReactElement;
 }
 
 export function BullList(props: BullListProps): ReactElement {
-  const { bulls, traitDef, scrollResetKey, emptyState } = props;
+  const { bulls, traitDef, scrollResetKey, emptyState, footer } = props;
   const navigation = useAppNavigation();
   const listRef = useRef<FlashListRef<CatalogBull>>(null);
+  const { isSelecting, bullIds: comparedIds } = useComparisonStore();
+  const toggleComparedBull = useToggleComparedBull();
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -40,19 +47,30 @@ export function BullList(props: BullListProps): ReactElement {
   );
 
   return (
-    <FlashList
-      ref={listRef}
-      data={bulls}
-      keyExtractor={(bull) => bull.id}
-      renderItem={({ item }) => <BullRow bull={item} traitDef={traitDef} onPress={openBull} />}
-      ListHeaderComponent={
-        traitDef?.kind === 'epd' && hasMixedBreeds(bulls) ? <MixedBreedsNote /> : null
-      }
-      ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        data={bulls}
+        keyExtractor={(bull) => bull.id}
+        renderItem={({ item }) => (
+          <BullRow
+            bull={item}
+            traitDef={traitDef}
+            isChecked={isSelecting ? comparedIds.includes(item.id) : undefined}
+            onPress={isSelecting ? toggleComparedBull : openBull}
+          />
+        )}
+        ListHeaderComponent={
+          traitDef?.kind === 'epd' && hasMixedBreeds(bulls) ? <MixedBreedsNote /> : null
+        }
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={footer}
+        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+      <ComparisonTray />
+    </>
   );
 }
 

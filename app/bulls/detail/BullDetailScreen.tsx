@@ -2,44 +2,66 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeBull } from '@/components/describeBull';
-import { EmptyState } from '@/components/EmptyState';
-import { PillButton } from '@/components/PillButton';
+import { IconButton } from '@/components/IconButton';
+import { NoticeBar } from '@/components/NoticeBar';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import type { CatalogBull } from '@/src/domain/catalog';
+import { getTraitsOfBulls } from '@/src/domain/traits';
 import { useCatalog } from '@/src/hooks/catalog';
+import { useNetworkState } from '@/src/hooks/network';
 
+import { BullHero } from './BullHero';
 import { HeadlineTraits } from './HeadlineTraits';
+import { MissingBull } from './MissingBull';
 import { Pedigree } from './Pedigree';
-import { PhotoCarousel } from './PhotoCarousel';
+import { ProgenyPhotos } from './ProgenyPhotos';
 import { TraitTables } from './TraitTables';
-import { type ScreenProps, useAppNavigation } from '../../navigation/types';
+import { VideoList } from './VideoList';
+import { FavoriteNote } from '../../favorites/FavoriteNote';
+import { useFavoriteToggle } from '../../favorites/useFavoriteToggle';
+import { AskRepButton } from '../../more/reps/AskRepButton';
+import type { ScreenProps } from '../../navigation/types';
+import { StrawsOnHandBar } from '../../tanks/StrawsOnHandBar';
 
 export function BullDetailScreen({ route }: ScreenProps<'BullDetail'>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { data: catalog } = useCatalog();
+  const isOffline = useNetworkState() === 'offline';
   const bull = catalog?.bullsById.get(route.params.bullId);
+  if (!catalog || !bull) return <MissingBull bullId={route.params.bullId} />;
 
-  if (!catalog || !bull) {
-    return (
-      <ScreenFrame title={t('common.tabs.bulls')}>
-        <EmptyState
-          icon="cow-off"
-          title={t('bulls.notInCatalog')}
-          message={t('bulls.detail.missingMessage')}
-        >
-          <PillButton variant="outlined" label={t('common.back')} onPress={navigation.goBack} />
-        </EmptyState>
-      </ScreenFrame>
-    );
-  }
-
-  const traitDefs = catalog.traitDefs.filter(({ key }) => bull.values[key] !== undefined);
+  const traitDefs = getTraitsOfBulls(catalog.traitDefs, [bull]);
   return (
-    <ScreenFrame title={bull.name} subtitle={describeBull(bull, t)}>
-      <PhotoCarousel bull={bull} />
+    <ScreenFrame
+      title={bull.name}
+      subtitle={describeBull(bull, t)}
+      headerActions={<FavoriteButton bull={bull} />}
+    >
+      <BullHero bull={bull} traitDefs={traitDefs} />
+      {isOffline && bull.photoUrls.length + bull.progenyPhotoUrls.length > 0 && (
+        <NoticeBar icon="cloud-off-outline" message={t('media.offlineNotice')} />
+      )}
       <HeadlineTraits bull={bull} traitDefs={traitDefs} />
+      <StrawsOnHandBar bullId={bull.id} />
+      <FavoriteNote bullId={bull.id} />
       <TraitTables bull={bull} traitDefs={traitDefs} />
       <Pedigree bull={bull} />
+      <VideoList bull={bull} />
+      <ProgenyPhotos bull={bull} />
+      <AskRepButton bull={bull} />
     </ScreenFrame>
+  );
+}
+
+/** Stays in reach after the round actions have scrolled away. */
+function FavoriteButton({ bull }: { bull: CatalogBull }): ReactElement {
+  const { t } = useTranslation();
+  const { isFavorite, toggleFavorite } = useFavoriteToggle(bull.id);
+  return (
+    <IconButton
+      icon={isFavorite ? 'heart' : 'heart-outline'}
+      label={t(isFavorite ? 'favorites.remove' : 'favorites.add')}
+      onPress={toggleFavorite}
+    />
   );
 }

@@ -16,7 +16,7 @@ interface HeadlineTraitsProps {
 
 /** Tiles for the bull's first indexes, filled up with EPDs when the breed has fewer. */
 export function HeadlineTraits({ bull, traitDefs }: HeadlineTraitsProps): ReactElement | null {
-  const { formatValue, formatRank } = useTraitFormatter();
+  const { formatValue, getUnit, formatRank } = useTraitFormatter();
   const stats = [
     ...traitDefs.filter((traitDef) => traitDef.kind === 'index'),
     ...traitDefs.filter((traitDef) => traitDef.kind !== 'index'),
@@ -25,7 +25,9 @@ export function HeadlineTraits({ bull, traitDefs }: HeadlineTraitsProps): ReactE
     .map((traitDef) => {
       const percentile = bull.percentiles[traitDef.key];
       return {
-        label: getTraitAbbreviation(traitDef),
+        label: [getTraitAbbreviation(traitDef), traitDef.kind !== 'index' && getUnit(traitDef)]
+          .filter(Boolean)
+          .join(', '),
         value: formatValue(bull.values[traitDef.key] ?? 0, traitDef),
         detail: percentile === undefined ? undefined : formatRank(percentile),
       };

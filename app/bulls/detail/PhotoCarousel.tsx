@@ -1,18 +1,30 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Picture } from '@/components/Picture';
-import { CORNER_RADIUS, OVERLAY, SPACE } from '@/constants/theme';
+import { Touchable } from '@/components/Touchable';
+import { CORNER_RADIUS, SPACE } from '@/constants/theme';
 import type { Bull } from '@/contract/catalog';
+import { getBullPhotos } from '@/src/domain/media';
 
-export function PhotoCarousel({ bull }: { bull: Bull }): ReactElement {
+import { BullPicture } from './BullPicture';
+import { PhotoBadge } from './PhotoBadge';
+import { useAppNavigation } from '../../navigation/types';
+
+interface PhotoCarouselProps {
+  bull: Bull;
+  pageIndex: number;
+  onPageChange: (pageIndex: number) => void;
+}
+
+export function PhotoCarousel({ bull, pageIndex, onPageChange }: PhotoCarouselProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const pageWidth = useWindowDimensions().width - 2 * SPACE.lg;
-  const [pageIndex, setPageIndex] = useState(0);
-  const total = bull.photoUrls.length;
-  if (total === 0) return <Picture url={undefined} style={styles.frame} />;
+  const photos = getBullPhotos(bull).filter((photo) => !photo.isProgeny);
+  const total = photos.length;
+  if (total === 0) return <Picture url={bull.thumbnailUrl} style={styles.frame} />;
 
   return (
     <View style={styles.frame}>
@@ -21,32 +33,23 @@ export function PhotoCarousel({ bull }: { bull: Bull }): ReactElement {
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={50}
-        onScroll={(event) =>
-          setPageIndex(Math.round(event.nativeEvent.contentOffset.x / pageWidth))
-        }
+        onScroll={({ nativeEvent }) => {
+          // An overscroll on iOS reports an offset beyond the first or last page.
+          const nearestIndex = Math.round(nativeEvent.contentOffset.x / pageWidth);
+          onPageChange(Math.min(total - 1, Math.max(0, nearestIndex)));
+        }}
       >
-        {bull.photoUrls.map((url, index) => (
-          <View
-            key={index}
-            accessible
-            role="img"
-            aria-label={t('bulls.detail.photo', { position: index + 1, total })}
+        {photos.map((photo, photoIndex) => (
+          <Touchable
+            key={photoIndex}
+            aria-label={t('media.photo', { position: photoIndex + 1, total })}
+            onPress={() => navigation.navigate('PhotoViewer', { bullId: bull.id, photoIndex })}
           >
-            <Picture
-              url={url}
-              previewUrl={index === 0 ? bull.thumbnailUrl : undefined}
-              style={[styles.page, { width: pageWidth }]}
-            />
-          </View>
+            <BullPicture photo={photo} style={[styles.page, { width: pageWidth }]} />
+          </Touchable>
         ))}
       </ScrollView>
-      {total > 1 && (
-        <View style={styles.counter} aria-hidden>
-          <AppText variant="caption" style={styles.counterText}>
-            {pageIndex + 1} / {total}
-          </AppText>
-        </View>
-      )}
+      {total > 1 && <PhotoBadge label={`${pageIndex + 1} / ${total}`} style={styles.counter} />}
     </View>
   );
 }
@@ -54,14 +57,5 @@ export function PhotoCarousel({ bull }: { bull: Bull }): ReactElement {
 const styles = StyleSheet.create({
   frame: { borderRadius: CORNER_RADIUS.hero, overflow: 'hidden' },
   page: { borderRadius: 0 },
-  counter: {
-    position: 'absolute',
-    right: SPACE.md,
-    bottom: SPACE.md,
-    paddingHorizontal: SPACE.sm,
-    paddingVertical: 2,
-    borderRadius: CORNER_RADIUS.full,
-    backgroundColor: OVERLAY.scrim,
-  },
-  counterText: { color: OVERLAY.content },
+  counter: { right: SPACE.md, bottom: SPACE.md },
 });

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { MeterBar } from '@/components/MeterBar';
 import { NoticeBar } from '@/components/NoticeBar';
+import { Touchable } from '@/components/Touchable';
 import { SPACE } from '@/constants/theme';
 import type { TraitDef } from '@/contract/catalog';
 import type { CatalogBull } from '@/src/domain/catalog';
@@ -17,6 +18,8 @@ import {
 import { createThemedStyles } from '@/src/hooks/theme';
 import { useTraitFormatter } from '@/src/hooks/traitFormatter';
 
+import { TraitSheet } from './TraitSheet';
+
 // The columns have fixed shares of the width, which limits how far their text can scale.
 const CELL_TEXT = { maxFontSizeMultiplier: 1.3 };
 
@@ -28,18 +31,34 @@ interface TraitTablesProps {
 
 export function TraitTables({ bull, traitDefs }: TraitTablesProps): ReactElement {
   const { t } = useTranslation();
+  const [explainedTrait, setExplainedTrait] = useState<TraitDef>();
   if (traitDefs.length === 0)
     return <NoticeBar icon="information-outline" message={t('bulls.detail.noTraits')} />;
   return (
     <>
+      <AppText variant="caption" color="tertiary">
+        {t('bulls.detail.tapHint')}
+      </AppText>
       {groupTraits(traitDefs).map((section) => (
         <View key={section.group}>
           <TableHeader section={section} />
           {section.traitDefs.map((traitDef) => (
-            <TraitRow key={traitDef.key} bull={bull} traitDef={traitDef} />
+            <TraitRow
+              key={traitDef.key}
+              bull={bull}
+              traitDef={traitDef}
+              onPress={setExplainedTrait}
+            />
           ))}
         </View>
       ))}
+      {explainedTrait && (
+        <TraitSheet
+          traitDef={explainedTrait}
+          bull={bull}
+          onClose={() => setExplainedTrait(undefined)}
+        />
+      )}
     </>
   );
 }
@@ -67,15 +86,29 @@ function TableHeader({ section }: { section: TraitSection }): ReactElement {
   );
 }
 
-function TraitRow({ bull, traitDef }: { bull: CatalogBull; traitDef: TraitDef }): ReactElement {
+interface TraitRowProps {
+  bull: CatalogBull;
+  traitDef: TraitDef;
+  onPress: (traitDef: TraitDef) => void;
+}
+
+function TraitRow({ bull, traitDef, onPress }: TraitRowProps): ReactElement {
   const styles = useStyles();
-  const { getLabel, formatValue, formatAccuracy, formatPercentile } = useTraitFormatter();
+  const { getLabel, getUnit, formatValue, formatAccuracy, formatPercentile } = useTraitFormatter();
+  const unit = getUnit(traitDef);
   const accuracy = bull.accuracies[traitDef.key];
   const percentile = bull.percentiles[traitDef.key];
   return (
-    <View accessible testID={`trait-${traitDef.key}`} style={styles.row}>
+    <Touchable
+      testID={`trait-${traitDef.key}`}
+      onPress={() => onPress(traitDef)}
+      style={styles.row}
+    >
       <View style={styles.nameCell}>
-        <AppText variant="detailStrong">{getTraitAbbreviation(traitDef)}</AppText>
+        <AppText variant="detailStrong">
+          {getTraitAbbreviation(traitDef)}
+          {unit !== '' && <AppText variant="caption" color="secondary">{`  ${unit}`}</AppText>}
+        </AppText>
         <AppText variant="caption" color="secondary" {...CELL_TEXT}>
           {getLabel(traitDef)}
         </AppText>
@@ -96,7 +129,7 @@ function TraitRow({ bull, traitDef }: { bull: CatalogBull; traitDef: TraitDef })
           </>
         )}
       </View>
-    </View>
+    </Touchable>
   );
 }
 

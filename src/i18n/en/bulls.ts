@@ -63,8 +63,26 @@ export const bulls = {
     gestation: 'Gestation',
     days_one: '{{count, number}} day',
     days_other: '{{count, number}} days',
-    photo: 'Photo {{position}} of {{total}}',
     noTraits: 'The catalog has no EPDs for this bull yet.',
-    missingMessage: 'This bull is not in the catalog on this phone.',
+    missingMessage: 'The supplier no longer lists this bull. Your own records of him are kept.',
+    addToTank: 'Add to tank',
+    tapHint: 'Tap a trait to see what it means.',
+    catalogVersion: 'Catalog {{version}} · Sirebook',
+  },
+  trait: {
+    higherIsBetter: 'Higher is better',
+    lowerIsBetter: 'Lower is better',
+    noBestDirection: 'The best value depends on your herd',
+    epdTitle: 'Expected progeny difference (EPD)',
+    epd: 'Predicts how his calves differ from those of other bulls of his breed. The gap between two bulls’ EPDs is the gap to expect between their calves.',
+    indexTitle: 'Economic index',
+    index:
+      'Combines several EPDs into one number, weighted by what each is worth. Compare it only within a breed.',
+    accuracyTitle: 'Accuracy',
+    accuracy:
+      'How reliable the EPD is, from 0 to 1. A young bull’s number can still move as his calves are recorded. Near 1, it will hardly change.',
+    percentileTitle: 'Breed percentile',
+    percentile:
+      'Where he ranks in his breed, as the catalog reports it. Top 1% is the highest rank, and 50% is the middle of the breed.',
   },
 } as const;

@@ -1,1 +1,26 @@
-export const compare = {} as const;
+export const compare = {
+  title: 'Compare',
+  selectHint: 'Tap 2 to 4 bulls to compare',
+  selectSecondHint: 'Tap at least one more bull',
+  open: 'Compare {{count}}',
+  clear: 'Clear comparison',
+  full: 'You can compare up to 4 bulls. Remove one first.',
+  replaceTitle: 'Replace which bull?',
+  replaceSubtitle: 'You can compare up to 4 bulls.',
+  add: 'Add a bull',
+  remove: 'Remove {{name}}',
+  share: 'Share comparison',
+  breedSubtitle_one: '{{count, number}} {{breed}} bull',
+  breedSubtitle_other: '{{count, number}} {{breed}} bulls',
+  needsSecondBull: 'Add a second bull to see them side by side.',
+  bestLegend: 'The best value is in bold. Bars show breed rank.',
+  mixedBreeds: 'EPDs of different breeds do not compare directly, so no best value is marked.',
+  best: 'best',
+  noTraits: 'The catalog has no EPDs for these bulls yet.',
+  sharedRankLegend: 'In parentheses: breed percentile.',
+  sharedBestLegend: '★ marks the best value.',
+  empty: {
+    title: 'No bulls to compare',
+    message: 'Add two to four bulls to see their EPDs and indexes side by side.',
+  },
+} as const;

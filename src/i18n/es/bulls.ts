@@ -66,8 +66,26 @@ export const bulls: Translation<typeof english> = {
     gestation: 'Gestación',
     days_one: '{{count, number}} día',
     days_other: '{{count, number}} días',
-    photo: 'Foto {{position}} de {{total}}',
     noTraits: 'El catálogo aún no tiene DEP de este toro.',
-    missingMessage: 'Este toro no está en el catálogo de este teléfono.',
+    missingMessage: 'El proveedor ya no ofrece este toro. Sus propios registros se conservan.',
+    addToTank: 'Al termo',
+    tapHint: 'Toque un rasgo para ver qué significa.',
+    catalogVersion: 'Catálogo {{version}} · Sirebook',
+  },
+  trait: {
+    higherIsBetter: 'Más alto es mejor',
+    lowerIsBetter: 'Más bajo es mejor',
+    noBestDirection: 'El mejor valor depende de su hato',
+    epdTitle: 'Diferencia esperada en la progenie (DEP)',
+    epd: 'Predice cuánto difieren sus crías de las de otros toros de su raza. La diferencia entre las DEP de dos toros es la que se espera entre sus crías.',
+    indexTitle: 'Índice económico',
+    index:
+      'Combina varias DEP en un solo número, según lo que vale cada una. Compárelo solo dentro de una raza.',
+    accuracyTitle: 'Exactitud',
+    accuracy:
+      'Qué tan confiable es la DEP, de 0 a 1. El número de un toro joven aún puede moverse al registrarse sus crías. Cerca de 1, casi no cambiará.',
+    percentileTitle: 'Percentil de la raza',
+    percentile:
+      'Su lugar dentro de la raza, según el catálogo. Top 1% es el lugar más alto y 50% es la mitad de la raza.',
   },
 };

@@ -66,8 +66,26 @@ export const bulls: Translation<typeof english> = {
     gestation: 'Gestação',
     days_one: '{{count, number}} dia',
     days_other: '{{count, number}} dias',
-    photo: 'Foto {{position}} de {{total}}',
     noTraits: 'O catálogo ainda não tem DEPs deste touro.',
-    missingMessage: 'Este touro não está no catálogo deste celular.',
+    missingMessage: 'O fornecedor não oferece mais este touro. Seus registros continuam salvos.',
+    addToTank: 'No botijão',
+    tapHint: 'Toque em uma característica para entendê-la.',
+    catalogVersion: 'Catálogo {{version}} · Sirebook',
+  },
+  trait: {
+    higherIsBetter: 'Mais alto é melhor',
+    lowerIsBetter: 'Mais baixo é melhor',
+    noBestDirection: 'O melhor valor depende do seu rebanho',
+    epdTitle: 'Diferença esperada na progênie (DEP)',
+    epd: 'Prevê quanto os filhos dele diferem dos de outros touros da raça. A diferença entre as DEPs de dois touros é a que se espera entre os filhos.',
+    indexTitle: 'Índice econômico',
+    index:
+      'Combina várias DEPs em um só número, conforme o valor de cada uma. Compare apenas dentro da raça.',
+    accuracyTitle: 'Acurácia',
+    accuracy:
+      'O quanto a DEP é confiável, de 0 a 1. O número de um touro jovem ainda pode mudar com os registros dos filhos. Perto de 1, quase não muda.',
+    percentileTitle: 'Percentil na raça',
+    percentile:
+      'A posição dele na raça, conforme o catálogo. Top 1% é a posição mais alta e 50% é o meio da raça.',
   },
 };
