@@ -8,6 +8,8 @@ import { Section } from '@/components/Section';
 import { useCatalog } from '@/src/hooks/catalog';
 import { useIsUpdateAvailable } from '@/src/hooks/catalogVersion';
 import { useNews, useUnreadNewsIds } from '@/src/hooks/news';
+import { useChosenRep } from '@/src/hooks/reps';
+import { useSavedSearches } from '@/src/hooks/savedSearches';
 
 import { LatestNewsCard } from './news/LatestNewsCard';
 import { useAppNavigation } from '../navigation/types';
@@ -19,6 +21,8 @@ export function MoreScreen(): ReactElement {
   const { body: newsItems } = useNews();
   const latestItem = newsItems?.[0];
   const unreadCount = useUnreadNewsIds(newsItems).length;
+  const chosenRep = useChosenRep();
+  const savedSearchCount = useSavedSearches().data?.length;
   const status = useIsUpdateAvailable() ? 'outdated' : 'current';
   const subtitle = catalog
     ? t(`catalog.status.${status}`, { version: catalog.version })
@@ -39,10 +43,29 @@ export function MoreScreen(): ReactElement {
             title={t('reps.title')}
             onPress={() => navigation.navigate('RepLocator')}
           />
+          {chosenRep && (
+            <ListItem
+              icon="account-outline"
+              title={t('reps.myRep')}
+              value={chosenRep.name}
+              onPress={() => navigation.navigate('RepDetail', { repId: chosenRep.id })}
+            />
+          )}
         </BorderedGroup>
       </Section>
       <Section title={t('more.tools')}>
         <BorderedGroup>
+          <ListItem
+            icon="calculator-variant-outline"
+            title={t('more.gestation')}
+            onPress={() => navigation.navigate('Gestation')}
+          />
+          <ListItem
+            icon="bookmark-outline"
+            title={t('searches.title')}
+            value={savedSearchCount ? String(savedSearchCount) : undefined}
+            onPress={() => navigation.navigate('SavedSearches')}
+          />
           <ListItem
             icon="cog-outline"
             title={t('settings.title')}

@@ -5,6 +5,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { useServices } from '@/src/services';
@@ -13,6 +14,7 @@ import { type PushStatus, registerPush } from '@/src/sync/registerPush';
 import { useCatalog } from './catalog';
 import { useDatabases } from './databases';
 import { useNetworkState } from './network';
+import { showErrorNotice } from './notices';
 import { useSettings } from './settings';
 
 const PUSH_REGISTRATION_KEY = ['pushRegistration'];
@@ -46,11 +48,13 @@ export function usePushRegistration(): PushStatus | undefined {
 
 /** Prompts for permission, and opens the system settings when it is denied. */
 export function useEnablePush(): UseMutationResult<void, Error, void> {
+  const { t } = useTranslation();
   const { push, links } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async () => {
       if (!(await push.requestPermission())) await links.openSystemSettings();
+      else if (!(await push.getToken())) showErrorNotice(t('settings.notifications.unavailable'));
     },
     onSuccess: () => queryClient.invalidateQueries({ queryKey: PUSH_REGISTRATION_KEY }),
   });

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
 import { Picture } from '@/components/Picture';
 import { PillButton } from '@/components/PillButton';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import { useMediaSharing } from '@/components/useMediaSharing';
 import { CORNER_RADIUS, SPACE } from '@/constants/theme';
 import type { NewsItem } from '@/contract/news';
 import { splitParagraphs } from '@/src/domain/news';
@@ -42,24 +44,34 @@ function NewsArticle({ item }: { item: NewsItem }): ReactElement {
   const { t } = useTranslation();
   const caption = useNewsCaption(item);
   const shareText = useShareText();
+  const { shareMedia, sharingSheet } = useMediaSharing();
+  const { imageUrl, title } = item;
   const { mutate: markRead } = useMarkNewsRead();
   useEffect(() => markRead([item.id]), [markRead, item.id]);
 
-  const shareItem = (): void =>
-    shareText.mutate({ title: item.title, message: `${item.title}\n\n${item.body}` });
+  const shareItem = (): void => shareText.mutate({ title, message: `${title}\n\n${item.body}` });
 
   return (
     <ScreenFrame
       title={t('news.title')}
       subtitle={caption}
+      headerActions={
+        imageUrl ? (
+          <IconButton
+            icon="image-move"
+            label={t('news.sharePicture')}
+            onPress={() => shareMedia({ url: imageUrl, title, kind: 'picture' })}
+          />
+        ) : null
+      }
       footer={
         <PillButton icon="share-variant-outline" label={t('common.share')} onPress={shareItem} />
       }
     >
-      {item.imageUrl ? <Picture url={item.imageUrl} style={styles.picture} /> : null}
+      {imageUrl ? <Picture url={imageUrl} style={styles.picture} /> : null}
       <View style={styles.text}>
         <AppText selectable role="heading" variant="title" accessibilityLanguage={item.lang}>
-          {item.title}
+          {title}
         </AppText>
         {splitParagraphs(item.body).map((paragraph, index) => (
           <AppText
@@ -72,6 +84,7 @@ function NewsArticle({ item }: { item: NewsItem }): ReactElement {
           </AppText>
         ))}
       </View>
+      {sharingSheet}
     </ScreenFrame>
   );
 }

@@ -85,6 +85,17 @@ test('a language change translates each item or falls back to English', async ()
   expect(screen.getByText(/En inglés/)).toBeOnTheScreen();
 });
 
+test('the stored copy is listed while a request stalls', async () => {
+  const { server, restartApp } = await renderMoreTab([NEWER_ITEM]);
+  server.setFault('/news', { type: 'stall' });
+
+  await restartApp();
+  await openTab('more');
+  await pressButton(/^News/);
+
+  await waitFor(() => expect(getListedTexts('news-title')).toEqual([NEWER_ITEM.title]));
+});
+
 test.each([
   { type: 'captive-portal' },
   { type: 'refuse', status: 500 },
@@ -97,6 +108,6 @@ test.each([
   await openTab('more');
   await pressButton(/^News/);
 
-  expect(await screen.findByText(/^No connection. Showing the copy saved/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^No connection. Last updated/)).toBeOnTheScreen();
   expect(getListedTexts('news-title')).toEqual([NEWER_ITEM.title]);
 });

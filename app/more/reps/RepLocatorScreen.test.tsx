@@ -41,7 +41,7 @@ test('the reps are available offline after the first download', async () => {
   await openLocator();
 
   expect(getListedTexts('rep-name')).toHaveLength(3);
-  expect(screen.getByText(/^No connection. Showing the copy saved/)).toBeOnTheScreen();
+  expect(screen.getByText(/^No connection. Last updated/)).toBeOnTheScreen();
 });
 
 test('location is requested only on a tap and orders the reps by distance', async () => {
@@ -107,4 +107,27 @@ test('a missing email app is reported with the address', async () => {
   expect(
     await screen.findByText('No email app opened. The address is jortiz@example.com.'),
   ).toBeOnTheScreen();
+});
+
+test('the first rep asked about a bull becomes the default after a restart', async () => {
+  const { services, restartApp } = await renderApp({
+    prepare: ({ server }) => server.setReps(buildReps()),
+  });
+  await pressButton(/Cedar Rim Landmark/);
+  await pressButton('Ask a rep');
+  fireEvent.press(await screen.findByText('J. Ortiz'));
+  await pressButton('Text');
+  await screen.findByRole('switch', { checked: true });
+
+  await restartApp();
+  await pressButton(/Basalt Creek Anvil/);
+  await pressButton('Ask my rep');
+  await pressButton(/^Email/);
+
+  expect(services.links.getOpenedUrls().map(decodeURIComponent)).toEqual([
+    expect.stringMatching(/^sms:\+15125550100.body=Hello J. Ortiz.*Cedar Rim Landmark \(99AN1482/),
+    expect.stringMatching(
+      /^mailto:jortiz@example.com\?subject=Question about Basalt Creek Anvil&body=/,
+    ),
+  ]);
 });

@@ -6,16 +6,20 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 
 import { CatalogSettings } from './CatalogSettings';
 import { NotificationSettings } from './NotificationSettings';
+import { PictureSettings } from './PictureSettings';
 import { ThemeSettings } from './ThemeSettings';
+import { UnitSettings } from './UnitSettings';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <ScreenFrame title={t('settings.title')}>
       <LanguagePicker />
+      <UnitSettings />
       <ThemeSettings />
       <NotificationSettings />
       <CatalogSettings />
+      <PictureSettings />
     </ScreenFrame>
   );
 }

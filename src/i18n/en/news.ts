@@ -6,6 +6,7 @@ export const news = {
   unreadCount_one: '{{count, number}} new',
   unreadCount_other: '{{count, number}} new',
   markAllRead: 'Mark all as read',
+  sharePicture: 'Share picture',
   inEnglish: 'In English',
   showAll: 'See all news',
   offline: 'Connect to load the news. After that it stays on this phone.',
@@ -16,6 +17,6 @@ export const news = {
   },
   deleted: {
     title: 'This story was removed',
-    message: 'Your supplier took it down after sending it.',
+    message: 'Your supplier has taken it down.',
   },
 } as const;

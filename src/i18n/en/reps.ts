@@ -34,7 +34,7 @@ export const reps = {
     message: 'Look up who serves your area now.',
   },
   myRep: 'My rep',
-  myRepHint: 'The one you ask from a bull’s page',
+  myRepHint: 'Gets your questions about bulls',
   fields: {
     phone: 'Phone',
     email: 'Email address',

@@ -4,9 +4,10 @@ import type { Translation } from '../translation';
 export const more: Translation<typeof english> = {
   supplier: 'Proveedor',
   tools: 'Herramientas',
+  gestation: 'Calculadora de gestación',
   checkAgain: 'Volver a consultar',
   offline: {
     title: 'Sin conexión',
-    notice: 'Sin conexión. Se muestra la copia del {{date}}.',
+    notice: 'Sin conexión. Copia del {{date}}.',
   },
 };

@@ -9,6 +9,7 @@ export const news: Translation<typeof english> = {
   unreadCount_one: '{{count, number}} nueva',
   unreadCount_other: '{{count, number}} nuevas',
   markAllRead: 'Marcar todas como leídas',
+  sharePicture: 'Compartir foto',
   inEnglish: 'En inglés',
   showAll: 'Ver todas las noticias',
   offline: 'Conéctese para cargar las noticias. Después quedan en este teléfono.',
@@ -19,6 +20,6 @@ export const news: Translation<typeof english> = {
   },
   deleted: {
     title: 'Esta noticia fue retirada',
-    message: 'Su proveedor la retiró después de enviarla.',
+    message: 'Su proveedor ya no la publica.',
   },
 };

@@ -37,7 +37,7 @@ export const reps: Translation<typeof english> = {
     message: 'Busque quién atiende su zona ahora.',
   },
   myRep: 'Mi representante',
-  myRepHint: 'A quien consulta desde la ficha de un toro',
+  myRepHint: 'Recibe sus consultas de toros',
   fields: {
     phone: 'Teléfono',
     email: 'Correo electrónico',

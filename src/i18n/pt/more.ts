@@ -4,9 +4,10 @@ import type { Translation } from '../translation';
 export const more: Translation<typeof english> = {
   supplier: 'Fornecedor',
   tools: 'Ferramentas',
+  gestation: 'Calculadora de gestação',
   checkAgain: 'Verificar de novo',
   offline: {
     title: 'Sem conexão',
-    notice: 'Sem conexão. Mostrando a cópia de {{date}}.',
+    notice: 'Sem conexão. Cópia de {{date}}.',
   },
 };

@@ -9,6 +9,7 @@ export const news: Translation<typeof english> = {
   unreadCount_one: '{{count, number}} nova',
   unreadCount_other: '{{count, number}} novas',
   markAllRead: 'Marcar todas como lidas',
+  sharePicture: 'Compartilhar foto',
   inEnglish: 'Em inglês',
   showAll: 'Ver todas as notícias',
   offline: 'Conecte-se para carregar as notícias. Depois elas ficam neste celular.',
@@ -19,6 +20,6 @@ export const news: Translation<typeof english> = {
   },
   deleted: {
     title: 'Esta notícia foi removida',
-    message: 'Seu fornecedor a retirou depois de enviar.',
+    message: 'Seu fornecedor a tirou do ar.',
   },
 };

@@ -37,7 +37,7 @@ export const reps: Translation<typeof english> = {
     message: 'Veja quem atende sua região agora.',
   },
   myRep: 'Meu representante',
-  myRepHint: 'Quem você consulta na ficha de um touro',
+  myRepHint: 'Recebe suas consultas de touros',
   fields: {
     phone: 'Telefone',
     email: 'Endereço de e-mail',

@@ -19,10 +19,11 @@ export const settings: Translation<typeof english> = {
     news: 'Notícias do fornecedor',
     newsHint: 'Novos touros, leilões e dicas',
     data: 'Atualizações do catálogo',
-    dataHint: 'Quando houver novos dados genéticos para baixar',
+    dataHint: 'Quando houver novos dados genéticos',
     awaitingCatalog: 'As notificações começam após o primeiro download do catálogo.',
     noToken:
       'Este celular não está recebendo notificações. As notícias carregam quando você as abre.',
+    unavailable: 'Não foi possível ativar as notificações neste celular. Tente mais tarde.',
     enable: 'Ativar',
     failed: 'Salvo neste celular. Suas escolhas valem assim que houver conexão.',
   },
