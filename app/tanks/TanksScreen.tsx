@@ -1,9 +1,85 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { ActionSheet } from '@/components/ActionSheet';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { PillButton } from '@/components/PillButton';
+import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import { SPACE } from '@/constants/theme';
+import { sumStraws, type TankSummary } from '@/src/domain/tanks/inventory';
+import { useTanks } from '@/src/hooks/tanks';
+
+import { joinDetails } from './descriptions';
+import { TankList } from './list/TankList';
+import { useExportActions } from './useExportActions';
+import { useAppNavigation } from '../navigation/types';
 
 export function TanksScreen(): ReactElement {
   const { t } = useTranslation();
-  return <ScreenFrame title={t('common.tabs.tanks')}>{null}</ScreenFrame>;
+  const navigation = useAppNavigation();
+  const tanksQuery = useTanks();
+  const tanks = tanksQuery.data;
+  const addTank = (): void => navigation.navigate('TankForm', {});
+  if (tanks && tanks.length > 0) return <TankOverview tanks={tanks} onAddTank={addTank} />;
+
+  return (
+    <ScreenFrame title={t('common.tabs.tanks')}>
+      {tanks ? (
+        <EmptyState
+          icon="propane-tank-outline"
+          title={t('tanks.empty.title')}
+          message={t('tanks.empty.message')}
+        >
+          <PillButton icon="plus" label={t('tanks.addTank')} onPress={addTank} />
+        </EmptyState>
+      ) : (
+        <QueryPlaceholder query={tanksQuery} />
+      )}
+    </ScreenFrame>
+  );
 }
+
+function TankOverview(props: { tanks: TankSummary[]; onAddTank: () => void }): ReactElement {
+  const { tanks, onAddTank } = props;
+  const { t } = useTranslation();
+  const exportActions = useExportActions(tanks);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  return (
+    <ScreenFrame
+      title={t('common.tabs.tanks')}
+      subtitle={joinDetails([
+        t('tanks.tankCount', { count: tanks.length }),
+        t('tanks.strawCount', { count: sumStraws(tanks.flatMap((tank) => tank.lines)) }),
+      ])}
+      isScrollable={false}
+      headerActions={
+        <>
+          <IconButton icon="plus" label={t('tanks.addTank')} onPress={onAddTank} />
+          <IconButton
+            icon="dots-vertical"
+            label={t('common.moreActions')}
+            onPress={() => setIsMenuOpen(true)}
+            style={styles.menuButton}
+          />
+        </>
+      }
+    >
+      <TankList tanks={tanks} />
+      {isMenuOpen && (
+        <ActionSheet
+          title={t('tanks.allTanks')}
+          actions={exportActions}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  menuButton: { marginRight: -SPACE.md },
+});

@@ -1,4 +1,9 @@
 import type { RouteTable } from '../navigation/types';
+import { TankDetailScreen } from './detail/TankDetailScreen';
+import { LineFormScreen } from './forms/LineFormScreen';
+import { TankFormScreen } from './forms/TankFormScreen';
+import { TankHistoryScreen } from './history/TankHistoryScreen';
+import { NitrogenScreen } from './nitrogen/NitrogenScreen';
 
 declare module '../navigation/types' {
   interface RouteParams {
@@ -10,4 +15,10 @@ declare module '../navigation/types' {
   }
 }
 
-export const TANK_ROUTES: RouteTable = {};
+export const TANK_ROUTES: RouteTable = {
+  TankDetail: { component: TankDetailScreen },
+  TankHistory: { component: TankHistoryScreen },
+  TankNitrogen: { component: NitrogenScreen },
+  TankForm: { component: TankFormScreen, hidesTabBar: true },
+  LineForm: { component: LineFormScreen, hidesTabBar: true },
+};

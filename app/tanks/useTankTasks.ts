@@ -1,1 +1,40 @@
-export function useTankTasks(): void {}
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getReminderTimes } from '@/src/domain/tanks/nitrogen';
+import { showErrorNotice } from '@/src/hooks/notices';
+import { useReminderTanks } from '@/src/hooks/tanks';
+import { useServices } from '@/src/services';
+
+import { useAppNavigation } from '../navigation/types';
+
+/** Keeps the nitrogen reminders in step with the tanks, and opens the tank of a tapped reminder. */
+export function useTankTasks(): void {
+  const { t } = useTranslation();
+  const { reminders } = useServices();
+  const navigation = useAppNavigation();
+  const tanks = useReminderTanks();
+
+  useEffect(() => {
+    if (!tanks) return;
+    const tankReminders = tanks.flatMap((tank) =>
+      getReminderTimes(tank).map(({ state, at }) => ({
+        targetId: tank.id,
+        title: tank.name,
+        body: t(`tanks.nitrogen.notifications.${state}`),
+        at,
+      })),
+    );
+    reminders.replaceReminders('tank', tankReminders).catch(() => {
+      if (tankReminders.length > 0) showErrorNotice(t('tanks.nitrogen.reminderFailed'));
+    });
+  }, [reminders, tanks, t]);
+
+  useEffect(
+    () =>
+      reminders.onOpen(({ kind, id }) => {
+        if (kind === 'tank') navigation.navigate('TankNitrogen', { tankId: id });
+      }),
+    [reminders, navigation],
+  );
+}

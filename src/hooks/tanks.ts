@@ -3,12 +3,15 @@ import { useCallback, useMemo } from 'react';
 
 import { readTankSummaries } from '@/src/db/tanks/tanks';
 import { indexInventory, type Inventory, type TankSummary } from '@/src/domain/tanks/inventory';
+import type { RefillSchedule } from '@/src/domain/tanks/nitrogen';
 
 import { useDatabases } from './databases';
 
 /** The prefix of every tank query. Invalidate it after any write to the tank tables. */
 export const TANKS_KEY = ['tanks'];
 const INVENTORY_KEY = [...TANKS_KEY, 'inventory'];
+
+type ReminderTank = RefillSchedule & Pick<TankSummary, 'id' | 'name'>;
 
 function useInventory<Selected>(
   select: UseQueryOptions<Inventory, Error, Selected>['select'],
@@ -27,6 +30,21 @@ const selectBullIds = (inventory: Inventory): string[] => [...inventory.strawsBy
 /** Returns every tank with its lines. */
 export function useTanks(): UseQueryResult<TankSummary[]> {
   return useInventory(selectTanks);
+}
+
+const selectReminderTanks = (inventory: Inventory): ReminderTank[] =>
+  inventory.tanks
+    .filter((tank) => tank.isReminderOn)
+    .map(({ id, name, lastFilledOn, refillIntervalWeeks }) => ({
+      id,
+      name,
+      lastFilledOn,
+      refillIntervalWeeks,
+    }));
+
+/** Returns the same array until a nitrogen reminder changes, and undefined while loading. */
+export function useReminderTanks(): ReminderTank[] | undefined {
+  return useInventory(selectReminderTanks).data;
 }
 
 /** Counts the bull's straws in all tanks. Re-renders only when that number changes. */

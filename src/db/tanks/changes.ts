@@ -1,73 +1,17 @@
 import { randomUUID } from 'expo-crypto';
 
-import type {
-  Change,
-  HistoryEntry,
-  InventoryLine,
-  LineContents,
-  StrawLocation,
-} from '@/src/domain/tanks/entities';
+import type { Change, LineContents, StrawLocation } from '@/src/domain/tanks/entities';
 import { createReversal, deriveReversalId, hasUnpairedMove } from '@/src/domain/tanks/history';
-import { canShareLine, isSameLocation } from '@/src/domain/tanks/inventory';
-import { calculateStrawCount, InventoryRefusalError } from '@/src/domain/tanks/refusal';
+import { canShareLine, isSameLocation, reviseLine } from '@/src/domain/tanks/inventory';
+import { InventoryRefusalError } from '@/src/domain/tanks/refusal';
 import type { SqlExecutor } from '@/src/services/database';
 
+import { applyEntry, type EntryDetails, getLine, recordEntry } from './entries';
 import { readChange } from './history';
-import { historyTable, lineTable } from './tables';
+import { lineTable } from './tables';
 import { getTank } from './tanks';
 
 // Every function here must run in a transaction. Calls that share a `Change` are undone together.
-
-type EntryDetails = Pick<HistoryEntry, 'kind' | 'delta'> &
-  Partial<Pick<HistoryEntry, 'isLineCreated' | 'otherTankName' | 'otherCanister' | 'otherCane'>>;
-
-async function getLine(executor: SqlExecutor, lineId: string): Promise<InventoryLine> {
-  const [line] = await lineTable.read(executor, 'WHERE id = ? AND removed_at IS NULL', [lineId]);
-  if (!line) throw new InventoryRefusalError({ reason: 'notFound' }, `unknown lineId ${lineId}`);
-  return line;
-}
-
-/** The only writer of a count: it applies `entry.delta` to `line` and appends `entry`. */
-async function applyEntry(
-  transaction: SqlExecutor,
-  line: InventoryLine,
-  entry: HistoryEntry,
-): Promise<InventoryLine> {
-  const straws = calculateStrawCount(line, entry.delta);
-  const updatedLine = { ...line, straws, updatedAt: entry.occurredAt };
-  await lineTable.write(transaction, [updatedLine]);
-  await historyTable.write(transaction, [entry]);
-  if (line.removedAt === null) {
-    await transaction.run(
-      'UPDATE tanks SET canister_count = ?, updated_at = ? WHERE id = ? AND canister_count < ?',
-      [line.canister, entry.occurredAt, line.tankId, line.canister],
-    );
-  }
-  return updatedLine;
-}
-
-function recordEntry(
-  transaction: SqlExecutor,
-  change: Change,
-  line: InventoryLine,
-  details: EntryDetails,
-): Promise<InventoryLine> {
-  return applyEntry(transaction, line, {
-    id: randomUUID(),
-    tankId: line.tankId,
-    lineId: line.id,
-    bullLabel: line.bullLabel,
-    canister: line.canister,
-    cane: line.cane,
-    isLineCreated: false,
-    otherTankName: null,
-    otherCanister: null,
-    otherCane: null,
-    reversedEntryId: null,
-    ...change,
-    ...details,
-  });
-}
 
 /** Adds to the line that already holds such straws in that cane, or to a new one. */
 async function depositStraws(
@@ -104,6 +48,16 @@ export function addStraws(
   contents: LineContents,
 ): Promise<void> {
   return depositStraws(transaction, change, contents, { kind: 'add', delta: contents.straws });
+}
+
+export async function restockLine(
+  transaction: SqlExecutor,
+  change: Change,
+  { lineId, count }: { lineId: string; count: number },
+): Promise<void> {
+  assertPositiveCount(count);
+  const line = await getLine(transaction, lineId);
+  await recordEntry(transaction, change, line, { kind: 'add', delta: count });
 }
 
 export async function consumeStraws(
@@ -166,7 +120,9 @@ export async function editLine(
 ): Promise<void> {
   const { canister, cane, straws, bullId, bullLabel, isSexed, lotNumber } = contents;
   const storedLine = await getLine(transaction, lineId);
-  let line = { ...storedLine, bullId, bullLabel, isSexed, lotNumber, updatedAt: change.occurredAt };
+  const details = { bullId, bullLabel, isSexed, lotNumber };
+  const { updatedAt } = reviseLine(storedLine, { ...details, canister, cane }, change.occurredAt);
+  let line = { ...storedLine, ...details, updatedAt };
   await lineTable.write(transaction, [line]);
 
   if (canister !== storedLine.canister || cane !== storedLine.cane) {
@@ -194,7 +150,12 @@ export async function removeLine(
   change: Change,
   { lineId }: { lineId: string },
 ): Promise<void> {
-  const line = { ...(await getLine(transaction, lineId)), removedAt: change.occurredAt };
+  const { occurredAt } = change;
+  const line = reviseLine(
+    await getLine(transaction, lineId),
+    { removedAt: occurredAt },
+    occurredAt,
+  );
   await recordEntry(transaction, change, line, { kind: 'remove', delta: 0 - line.straws });
 }
 
@@ -222,7 +183,7 @@ export async function undoChange(
     const isRelocation = entry.kind === 'moveOut' && movedInLineIds.includes(line.id);
     const { canister, cane } = isRelocation ? entry : line;
     const removedAt = entry.isLineCreated && line.straws === entry.delta ? occurredAt : null;
-    const restoredLine = { ...line, canister, cane, removedAt };
+    const restoredLine = reviseLine(line, { canister, cane, removedAt }, occurredAt);
     await applyEntry(transaction, restoredLine, createReversal(entry, occurredAt));
   }
 }

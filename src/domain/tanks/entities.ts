@@ -33,13 +33,14 @@ export const inventoryLineSchema = z.object({
   tankId: z.uuid(),
   /** Null for a typed name. */
   bullId: z.string().min(1).nullable(),
-  bullLabel: z.string().min(1),
+  bullLabel: z.string().trim().min(1),
   canister: canisterSchema,
   cane: caneSchema,
   /** Always the sum of `delta` over the line's history entries. */
   straws: z.int().min(0).max(MAX_STRAW_COUNT),
   isSexed: z.boolean(),
   lotNumber: z.string().trim().max(MAX_LOT_NUMBER_LENGTH),
+  /** When a field other than `straws` last changed; a merge keeps the later copy's details. */
   updatedAt: instantSchema,
   /** A removed line stays as a tombstone with 0 straws, so its removal can be merged and undone. */
   removedAt: instantSchema.nullable(),

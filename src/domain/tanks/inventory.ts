@@ -1,5 +1,6 @@
 import type { InventoryLine, LineContents, StrawLocation, Tank } from './entities';
 import { normalizeSearchText } from '../searchText';
+import { sortByText } from '../textOrder';
 
 export interface TankSummary extends Tank {
   lastFilledOn: string | null;
@@ -52,6 +53,17 @@ export function canShareLine(left: LineContents, right: LineContents): boolean {
   );
 }
 
+/** Sets `updatedAt` to `revisedAt` only if one of `details` differs from the line. */
+export function reviseLine(
+  line: InventoryLine,
+  details: Partial<InventoryLine>,
+  revisedAt: string,
+): InventoryLine {
+  const fields = Object.keys(details) as (keyof InventoryLine)[];
+  const isChanged = fields.some((field) => details[field] !== line[field]);
+  return isChanged ? { ...line, ...details, updatedAt: revisedAt } : line;
+}
+
 /** A line with 0 straws still occupies its canister. Returns 1 for no lines. */
 export function getHighestCanister(lines: InventoryLine[]): number {
   return lines.reduce((highest, line) => Math.max(highest, line.canister), 1);
@@ -63,11 +75,15 @@ export interface Canister {
   strawCount: number;
 }
 
-/** Lists every canister of the tank, empty ones included. */
+/** Lists every canister of the tank, empty ones included, with its lines sorted by cane. */
 export function groupByCanister(tank: TankSummary): Canister[] {
   return Array.from({ length: tank.canisterCount }, (_, index) => {
     const lines = tank.lines.filter((line) => line.canister === index + 1);
-    return { canister: index + 1, lines, strawCount: sumStraws(lines) };
+    return {
+      canister: index + 1,
+      lines: sortByText(lines, (line) => line.cane),
+      strawCount: sumStraws(lines),
+    };
   });
 }
 
@@ -84,4 +100,9 @@ export function locateBull(tanks: TankSummary[], bullId: string): CanisterStock[
       .filter(({ strawCount }) => strawCount > 0)
       .map(({ canister, strawCount }) => ({ tank, canister, strawCount })),
   );
+}
+
+/** Counts the bulls that have at least one straw in `lines`. */
+export function countBulls(lines: InventoryLine[]): number {
+  return new Set(lines.filter((line) => line.straws > 0).map(getBullKey)).size;
 }

@@ -1,0 +1,101 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { PillButton } from '@/components/PillButton';
+import { Touchable } from '@/components/Touchable';
+import { SPACE } from '@/constants/theme';
+import type { InventoryLine } from '@/src/domain/tanks/entities';
+import { useFormatter } from '@/src/hooks/formatter';
+import { createThemedStyles } from '@/src/hooks/theme';
+
+import { BullThumbnail } from './BullThumbnail';
+import { CatalogAbsenceLabel } from './CatalogAbsenceLabel';
+import type { LineSheetRequest } from './changes/LineSheets';
+import { describeBatch, describeLine, describeLocation, joinDetails } from './descriptions';
+
+/** Below this width, in units of the text size, the name needs the thumbnail's room. */
+const MIN_WIDTH_WITH_THUMBNAIL = 350;
+
+interface LineRowProps {
+  line: InventoryLine;
+  /** Given under a bull's heading, where the row names the location instead of the bull. */
+  tankName?: string;
+  onOpenSheet: (request: LineSheetRequest) => void;
+}
+
+export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement {
+  const { line, tankName, onOpenSheet } = props;
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isEmpty = line.straws === 0;
+  const namesBull = tankName === undefined;
+  const location = namesBull
+    ? line.cane && t('tanks.location.cane', { cane: line.cane })
+    : describeLocation(line, t);
+  const details = joinDetails([location, describeBatch(line, t)]);
+  const color = isEmpty ? 'tertiary' : 'primary';
+
+  return (
+    <View testID="line-row" style={styles.row}>
+      <Touchable style={styles.summary} onPress={() => onOpenSheet({ sheet: 'menu', line })}>
+        {namesBull && width / fontScale >= MIN_WIDTH_WITH_THUMBNAIL && (
+          <BullThumbnail bullId={line.bullId} isDimmed={isEmpty} />
+        )}
+        <View style={styles.text}>
+          <AppText variant={namesBull ? 'heading' : 'body'} color={color} numberOfLines={2}>
+            {tankName ?? line.bullLabel}
+          </AppText>
+          {details !== '' && (
+            <AppText variant="detail" color={isEmpty ? 'tertiary' : 'secondary'}>
+              {details}
+            </AppText>
+          )}
+          {namesBull && <CatalogAbsenceLabel bullId={line.bullId} />}
+        </View>
+        <AppText
+          testID="line-count"
+          variant="heading"
+          color={color}
+          aria-label={t('tanks.strawCount', { count: line.straws })}
+          style={styles.count}
+        >
+          {formatNumber(line.straws)}
+        </AppText>
+      </Touchable>
+      <PillButton
+        variant="compact"
+        label={t('tanks.use.short')}
+        accessibilityLabel={t('tanks.use.fromLine', { line: describeLine(line, t) })}
+        isDisabled={isEmpty}
+        onPress={() => onOpenSheet({ sheet: 'use', line })}
+        style={styles.useButton}
+      />
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((palette) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    marginHorizontal: SPACE.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.divider,
+  },
+  summary: {
+    flex: 1,
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingVertical: SPACE.md,
+  },
+  text: { flex: 1 },
+  count: { fontSize: 18, lineHeight: 26 },
+  useButton: { minHeight: 44, minWidth: 58 },
+}));

@@ -1,0 +1,70 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
+import { IconButton } from '@/components/IconButton';
+import { SPACE } from '@/constants/theme';
+import { sumStraws, type TankSummary } from '@/src/domain/tanks/inventory';
+import { useDeleteTank } from '@/src/hooks/tankChanges';
+import { requestConfirmation } from '@/src/stores/confirmation';
+
+import { useAppNavigation } from '../../navigation/types';
+import { useExportActions } from '../useExportActions';
+
+/** The header button and the sheet of actions on a whole tank. */
+export function TankMenu({ tank }: { tank: TankSummary }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const exportActions = useExportActions([tank]);
+  const deleteTank = useDeleteTank(navigation.goBack);
+  const [isOpen, setIsOpen] = useState(false);
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('tanks.deleteTank.title', { tank: tank.name }),
+      message: t('tanks.deleteTank.message', { count: sumStraws(tank.lines) }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteTank.mutate(tank.id);
+  }
+
+  const actions: SheetAction[] = [
+    {
+      icon: 'history',
+      title: t('tanks.history.title'),
+      onPress: () => navigation.navigate('TankHistory', { tankId: tank.id }),
+    },
+    {
+      icon: 'pencil-outline',
+      title: t('tanks.tankForm.editTitle'),
+      onPress: () => navigation.navigate('TankForm', { tankId: tank.id }),
+    },
+    ...exportActions,
+    {
+      icon: 'trash-can-outline',
+      title: t('tanks.deleteTank.action'),
+      isDestructive: true,
+      onPress: confirmDeletion,
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="dots-vertical"
+        label={t('common.moreActions')}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      />
+      {isOpen && (
+        <ActionSheet title={tank.name} actions={actions} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginRight: -SPACE.md },
+});
