@@ -31,10 +31,7 @@ export function useTankTasks(): void {
   }, [reminders, tanks, t]);
 
   useEffect(
-    () =>
-      reminders.onOpen(({ kind, id }) => {
-        if (kind === 'tank') navigation.navigate('TankNitrogen', { tankId: id });
-      }),
+    () => reminders.onOpen('tank', (tankId) => navigation.navigate('TankNitrogen', { tankId })),
     [reminders, navigation],
   );
 }

@@ -1,9 +1,4 @@
-import type {
-  Reminder,
-  ReminderKind,
-  ReminderService,
-  ReminderTarget,
-} from '@/src/services/notifications';
+import type { Reminder, ReminderKind, ReminderService } from '@/src/services/notifications';
 
 import { createEmitter } from './emitter';
 import { createFailureInjector, type FailureControls } from './failures';
@@ -14,12 +9,12 @@ export interface FakeReminders
   /** Lists the pending reminders of `kind`, earliest first. */
   getReminders(kind: ReminderKind): Reminder[];
   /** Taps a reminder. Before the app starts, this is the tap that launches it. */
-  openReminder(target: ReminderTarget): void;
+  openReminder(target: { kind: ReminderKind; id: string }): void;
 }
 
 export function createFakeReminders(permission = createFakePermission()): FakeReminders {
   const { failNext, throwIfFailing } = createFailureInjector<'replaceReminders'>();
-  const openedTargets = createEmitter<ReminderTarget>();
+  const openedIds = { plan: createEmitter<string>(), tank: createEmitter<string>() };
   const remindersByKind: Record<ReminderKind, Reminder[]> = { plan: [], tank: [] };
   return {
     hasPermission: async () => permission.isGranted(),
@@ -30,10 +25,10 @@ export function createFakeReminders(permission = createFakePermission()): FakeRe
         .filter((reminder) => reminder.at.getTime() > Date.now())
         .sort((first, second) => first.at.getTime() - second.at.getTime());
     },
-    onOpen: openedTargets.subscribe,
+    onOpen: (kind, handler) => openedIds[kind].subscribe(handler),
     ...permission.controls,
     failNext,
     getReminders: (kind) => remindersByKind[kind],
-    openReminder: openedTargets.emitOrQueue,
+    openReminder: ({ kind, id }) => openedIds[kind].emitOrQueue(id),
   };
 }

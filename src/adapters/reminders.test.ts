@@ -94,13 +94,14 @@ test('schedules nothing without permission', async () => {
   expect(getPendingTargetIds()).toEqual([]);
 });
 
-test('onOpen reports the target of the reminder that launched the app', async () => {
+test('onOpen reports the launching reminder to the subscriber of its kind', async () => {
   const handler = jest.fn();
   await service.replaceReminders('tank', [createReminder(1)]);
   const [request] = mockRequests.values();
   Notifications.getLastNotificationResponse.mockReturnValue({ notification: { request } });
 
-  service.onOpen(handler);
+  service.onOpen('plan', jest.fn());
+  service.onOpen('tank', handler);
 
-  expect(handler.mock.calls).toEqual([[{ kind: 'tank', id: 'day-1' }]]);
+  expect(handler.mock.calls).toEqual([['day-1']]);
 });

@@ -17,8 +17,6 @@ const MAX_PENDING_COUNTS: Record<ReminderKind, number> = { plan: 52, tank: 12 };
 /** iOS truncates the time to seconds and rejects a trigger that is not in the future. */
 const MIN_LEAD_TIME_MS = 5_000;
 
-const reminderTargetSchema = z.object({ kind: z.enum(['plan', 'tank']), id: z.string() });
-
 async function cancelReminders(kind: ReminderKind): Promise<void> {
   for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
     if (identifier.startsWith(`${kind}:`)) {
@@ -57,6 +55,7 @@ export function createReminderService(): ReminderService {
         await cancelReminders(kind);
         if (await hasNotificationPermission()) await scheduleReminders(kind, reminders);
       }),
-    onOpen: (handler) => subscribeToTaps(reminderTargetSchema, handler),
+    onOpen: (kind, handler) =>
+      subscribeToTaps(z.object({ kind: z.literal(kind), id: z.string() }), ({ id }) => handler(id)),
   };
 }

@@ -15,11 +15,6 @@ export interface PushService {
 
 export type ReminderKind = 'plan' | 'tank';
 
-export interface ReminderTarget {
-  kind: ReminderKind;
-  id: string;
-}
-
 export interface Reminder {
   targetId: string;
   title: string;
@@ -36,6 +31,6 @@ export interface ReminderService {
    * when there are more than the system allows, so callers repeat it on each launch.
    */
   replaceReminders(kind: ReminderKind, reminders: Reminder[]): Promise<void>;
-  /** Reports tapped reminders, once each, including the one that launched the app. */
-  onOpen(handler: (target: ReminderTarget) => void): Unsubscribe;
+  /** Reports tapped reminders of `kind`, once each, including the one that launched the app. */
+  onOpen(kind: ReminderKind, handler: (targetId: string) => void): Unsubscribe;
 }
