@@ -15,3 +15,9 @@ it.each([
 ])('maps measurementSystem %p to %p', (measurementSystem, units) => {
   expect(getDefaultSettings({ languageCode: 'en', measurementSystem }).units).toBe(units);
 });
+
+it('takes the units from regionCode when the device reports no measurementSystem', () => {
+  expect(
+    getDefaultSettings({ languageCode: 'en', measurementSystem: null, regionCode: 'US' }).units,
+  ).toBe('us');
+});

@@ -17,13 +17,16 @@ export type Settings = z.infer<typeof settingsSchema>;
 interface DeviceLocale {
   languageCode: string | null;
   measurementSystem: string | null;
+  regionCode?: string | null;
 }
 
 export function getDefaultSettings(deviceLocale: DeviceLocale): Settings {
+  const { measurementSystem, regionCode } = deviceLocale;
+  const usesUsUnits = measurementSystem ? measurementSystem === 'us' : regionCode === 'US';
   return {
     lang: languageSchema.catch('en').parse(deviceLocale.languageCode),
     theme: 'system',
-    units: deviceLocale.measurementSystem === 'us' ? 'us' : 'metric',
+    units: usesUsUnits ? 'us' : 'metric',
     notifyNews: true,
     notifyData: true,
   };
