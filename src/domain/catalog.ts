@@ -1,7 +1,7 @@
 import { type Breed, BREEDS } from '@/contract/breeds';
 import type { Bull, TraitDef, TraitValue } from '@/contract/catalog';
 
-import { buildSearchText, getStudCodeSpellings, normalizeSearchText } from './searchText';
+import { buildSearchText, getStudCodeSpellings } from './searchText';
 
 type NumberByTraitKey = Partial<Record<string, number>>;
 
@@ -56,20 +56,6 @@ export function setTraitValue(bull: CatalogBull, traitValue: TraitValue): void {
   bull.values[traitKey] = value;
   if (accuracy !== null) bull.accuracies[traitKey] = accuracy;
   if (percentile !== null) bull.percentiles[traitKey] = percentile;
-}
-
-/** Ignores case and accents, and orders `Advance 9K` before `Advance 40K`. */
-export function sortBullsByName(bulls: CatalogBull[]): CatalogBull[] {
-  // Comparing precomputed keys avoids Intl.Collator, which makes a native call per pair on Hermes.
-  return bulls
-    .map((bull) => ({
-      bull,
-      sortKey: normalizeSearchText(bull.name).replace(/\d+/g, (digits) => digits.padStart(9, '0')),
-    }))
-    .sort(
-      (left, right) => Number(left.sortKey > right.sortKey) - Number(left.sortKey < right.sortKey),
-    )
-    .map(({ bull }) => bull);
 }
 
 export function getThumbnailUrl(bull: Bull): string | undefined {

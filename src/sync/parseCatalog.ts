@@ -11,10 +11,10 @@ import {
   type CatalogBull,
   createCatalogBull,
   setTraitValue,
-  sortBullsByName,
   type StoredCatalog,
 } from '@/src/domain/catalog';
 import { splitIntoChunks } from '@/src/domain/chunks';
+import { sortByText } from '@/src/domain/textOrder';
 
 const BULLS_PER_TASK = 200;
 const TRAIT_VALUES_PER_TASK = 10_000;
@@ -72,7 +72,7 @@ export async function parseCatalog(json: string, meta: CatalogMeta): Promise<Sto
     version: meta.version,
     publishedAt: meta.publishedAt,
     downloadedAt: new Date().toISOString(),
-    bulls: sortBullsByName([...bullsById.values()]),
+    bulls: sortByText([...bullsById.values()], (bull) => bull.name),
     traitDefs: traitDefs.sort((left, right) => left.order - right.order),
   };
 }

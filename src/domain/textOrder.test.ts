@@ -1,9 +1,7 @@
-import { buildCatalogBull } from '@/tests/factories/catalog';
-
-import { sortBullsByName } from './catalog';
+import { sortByText } from './textOrder';
 
 function sortNames(names: string[]) {
-  return sortBullsByName(names.map((name) => buildCatalogBull({ name }))).map((bull) => bull.name);
+  return sortByText(names, (name) => name);
 }
 
 it('sorts names without regard to case or accents', () => {
