@@ -16,9 +16,11 @@ interface SortButtonProps {
   catalog: InstalledCatalog;
   /** The listed bulls. The sheet offers the traits that they have. */
   bulls: CatalogBull[];
+  /** Omits the words before the trait's name. */
+  isCompact?: boolean;
 }
 
-export function SortButton({ catalog, bulls }: SortButtonProps): ReactElement {
+export function SortButton({ catalog, bulls, isCompact }: SortButtonProps): ReactElement {
   const { t } = useTranslation();
   const { getLabel } = useTraitFormatter();
   const sort = useBullSort(catalog);
@@ -35,10 +37,12 @@ export function SortButton({ catalog, bulls }: SortButtonProps): ReactElement {
           setIsSheetOpen(true);
         }}
       >
-        <AppText variant="detail" color="secondary">
-          {t('bulls.sort.title')}
-        </AppText>
-        <AppText variant="detailStrong" numberOfLines={1} style={styles.label}>
+        {!isCompact && (
+          <AppText variant="detail" color="secondary">
+            {t('bulls.sort.title')}
+          </AppText>
+        )}
+        <AppText variant="detailStrong" numberOfLines={2} style={styles.label}>
           {label}
         </AppText>
         <Icon name={sort.sortDir === 'asc' ? 'arrow-up' : 'arrow-down'} size={18} />
@@ -58,5 +62,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.xs,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: 'right' },
 });

@@ -14,15 +14,12 @@ import type { TraitDef } from '@/contract/catalog';
 import { type BullSort, DEFAULT_SORT, getTraitSort, NAME_SORT_KEY } from '@/src/domain/bullSort';
 import type { CatalogBull, InstalledCatalog } from '@/src/domain/catalog';
 import { buildSearchText, matchesSearchTerms, parseSearchTerms } from '@/src/domain/searchText';
-import {
-  getBreedsWithTrait,
-  getTraitAbbreviation,
-  getTraitsOfBulls,
-  groupTraits,
-} from '@/src/domain/traits';
+import { getTraitAbbreviation, getTraitsOfBulls, groupTraits } from '@/src/domain/traits';
 import { useBullSort } from '@/src/hooks/bullSearch';
 import { useTraitFormatter } from '@/src/hooks/traitFormatter';
 import { useBullCriteriaStore } from '@/src/stores/bullCriteria';
+
+import { describeIndexBreeds } from './filter/describeIndexBreeds';
 
 interface SortSheetProps {
   catalog: InstalledCatalog;
@@ -57,11 +54,6 @@ export function SortSheet({ catalog, bulls, onClose }: SortSheetProps): ReactEle
   const applySort = (nextSort: BullSort): void => {
     setSort(nextSort);
     onClose();
-  };
-  // Associations reuse index names, so an index also names its breeds.
-  const describeTrait = (traitDef: TraitDef): string => {
-    const breeds = traitDef.kind === 'index' ? getBreedsWithTrait(catalog, traitDef.key) : [];
-    return breeds.map((breed) => t(`bulls.breeds.${breed}`)).join(', ');
   };
 
   return (
@@ -111,7 +103,7 @@ export function SortSheet({ catalog, bulls, onClose }: SortSheetProps): ReactEle
         renderItem={({ item: traitDef }: { item: TraitDef }) => (
           <ListItem
             title={getLabel(traitDef)}
-            subtitle={describeTrait(traitDef)}
+            subtitle={describeIndexBreeds(traitDef, catalog, t)}
             value={getTraitAbbreviation(traitDef)}
             isSelected={traitDef.key === sort.sortKey}
             hasDivider

@@ -42,3 +42,12 @@ export function removeCriterion(filter: BullFilter, criterion: BullFilter): Bull
     isOnHandOnly: filter.isOnHandOnly && !criterion.isOnHandOnly,
   };
 }
+
+function serializeFilter({ query, breeds, ranges, isOnHandOnly }: BullFilter): string {
+  const limits = ranges.map((range) => [range.traitKey, range.min, range.max, range.maxPercentile]);
+  return JSON.stringify([query, [...breeds].sort(), limits, isOnHandOnly]);
+}
+
+export function isSameFilter(left: BullFilter, right: BullFilter): boolean {
+  return serializeFilter(left) === serializeFilter(right);
+}

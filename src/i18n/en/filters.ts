@@ -2,6 +2,7 @@ export const filters = {
   title: 'Filter',
   button_one: 'Filter, {{count, number}} active',
   button_other: 'Filter, {{count, number}} active',
+  query: 'Searching for “{{query}}”',
   clearFilters: 'Clear filters',
   breeds: 'Breeds',
   ranges: 'Ranges',
@@ -41,6 +42,7 @@ export const filters = {
   missingValues_one: '{{count, number}} bull left out for lacking a value',
   missingValues_other: '{{count, number}} bulls left out for lacking a value',
   noMatches: {
+    checkSpelling: 'Check the spelling, or try part of the name or code.',
     message: 'This filter rules out the most: {{criterion}}',
     remove: 'Remove it',
     removeCount_one: 'Remove it · {{count, number}} bull',

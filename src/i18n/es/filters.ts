@@ -5,6 +5,7 @@ export const filters: Translation<typeof english> = {
   title: 'Filtrar',
   button_one: 'Filtrar, {{count, number}} activo',
   button_other: 'Filtrar, {{count, number}} activos',
+  query: 'Buscando “{{query}}”',
   clearFilters: 'Quitar filtros',
   breeds: 'Razas',
   ranges: 'Rangos',
@@ -44,6 +45,7 @@ export const filters: Translation<typeof english> = {
   missingValues_one: '{{count, number}} toro omitido por falta de dato',
   missingValues_other: '{{count, number}} toros omitidos por falta de dato',
   noMatches: {
+    checkSpelling: 'Revise la ortografía o pruebe con parte del nombre o del código.',
     message: 'Este filtro es el que más descarta: {{criterion}}',
     remove: 'Quitarlo',
     removeCount_one: 'Quitarlo · {{count, number}} toro',

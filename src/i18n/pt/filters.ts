@@ -5,6 +5,7 @@ export const filters: Translation<typeof english> = {
   title: 'Filtrar',
   button_one: 'Filtrar, {{count, number}} ativo',
   button_other: 'Filtrar, {{count, number}} ativos',
+  query: 'Buscando “{{query}}”',
   clearFilters: 'Limpar filtros',
   breeds: 'Raças',
   ranges: 'Faixas',
@@ -44,6 +45,7 @@ export const filters: Translation<typeof english> = {
   missingValues_one: '{{count, number}} touro de fora por falta de valor',
   missingValues_other: '{{count, number}} touros de fora por falta de valor',
   noMatches: {
+    checkSpelling: 'Confira a grafia ou tente parte do nome ou do código.',
     message: 'Este filtro é o que mais exclui: {{criterion}}',
     remove: 'Remover',
     removeCount_one: 'Remover · {{count, number}} touro',
