@@ -12,6 +12,7 @@ test('filter sheet', async ({ app, page, t, capture }) => {
   await capture('sheet-group');
 
   await page.getByRole('button', { name: /CED$/ }).click();
+  await capture('sheet-trait-added');
   await filters.getBoundField('min').fill('10');
   await filters.addTrait('calving', 'BW');
   await filters.getBoundField('min').fill('2');
@@ -20,6 +21,9 @@ test('filter sheet', async ({ app, page, t, capture }) => {
   await filters.getBoundField('min').fill('');
   await filters.getBoundField('min', 0).focus();
   await capture('sheet-ranges');
+  await filters.apply();
+  await capture('list-two-filters');
+  await filters.openSheet();
   await filters.addTrait('management', 'PAP');
   await page.getByRole('checkbox', { name: '50%' }).last().click();
   await capture('sheet-percentile');
@@ -54,7 +58,7 @@ test('saved searches', async ({ app, page, t, capture, server }) => {
   await page.getByRole('checkbox', { name: '25%' }).last().click();
   await filters.saveSearch('Angus, Prime grid, north pasture 2027');
   await filters.openSavedSearches();
-  await expect(page.getByRole('alert')).toHaveCount(0, { timeout: 10_000 });
+  await expect(page.getByText('“Angus')).toBeHidden({ timeout: 10_000 });
   await capture('searches');
 
   await filters.swipeRow(t('searches.namePlaceholder'));

@@ -26,70 +26,73 @@ export function FilterForm({ catalog, draft, breedCounts }: FilterFormProps): Re
   const { filter, openTraits } = draft;
   const { t } = useTranslation();
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
-  const editorOffsetsRef = useRef(new Map<string, number>());
+  const contentRef = useRef<View>(null);
   const addedTraitKeyRef = useRef<string | null>(null);
 
   const bulls = applyBreeds(catalog.bulls, filter.breeds);
   const traitDefs = getTraitsOfBulls(catalog.traitDefs, bulls);
 
   // At the top of the sheet, an editor stays clear of the keyboard.
-  const scrollToEditor = (traitKey: string): void =>
-    scrollViewRef.current?.scrollTo({ y: editorOffsetsRef.current.get(traitKey) });
-  const recordEditorOffset = (traitKey: string, offset: number): void => {
-    editorOffsetsRef.current.set(traitKey, offset);
+  const scrollToEditor = (editor: View | null): void => {
+    if (!contentRef.current) return;
+    editor?.measureLayout(contentRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y }));
+  };
+  const scrollToAddedEditor = (traitKey: string, editor: View | null): void => {
     if (addedTraitKeyRef.current !== traitKey) return;
     addedTraitKeyRef.current = null;
-    scrollToEditor(traitKey);
+    scrollToEditor(editor);
   };
 
   return (
-    <BottomSheetScrollView
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
-      <Section title={t('filters.breeds')} style={styles.section}>
-        <View style={styles.breeds}>
-          <BreedOptions
-            breeds={catalog.breeds}
-            breedCounts={breedCounts}
-            selectedBreeds={filter.breeds}
-            onChange={draft.setBreeds}
-          />
-        </View>
-      </Section>
-      <OnHandToggle catalog={catalog} isOn={filter.isOnHandOnly} onChange={draft.setIsOnHandOnly} />
-      <Section title={t('filters.ranges')} style={styles.section}>
-        {openTraits.length === 0 && (
-          <AppText variant="detail" color="secondary">
-            {t('filters.rangesHint')}
-          </AppText>
-        )}
-      </Section>
-      {openTraits.map((trait) => {
-        const { traitKey } = trait.input;
-        return (
-          <RangeEditor
-            key={traitKey}
-            trait={trait}
-            bulls={bulls}
-            onChange={draft.updateTrait}
-            onRemove={() => draft.removeTrait(traitKey)}
-            onFocus={() => scrollToEditor(traitKey)}
-            onLayout={(event) => recordEditorOffset(traitKey, event.nativeEvent.layout.y)}
-          />
-        );
-      })}
-      <TraitGroups
-        catalog={catalog}
-        traitDefs={traitDefs.filter(({ key }) =>
-          openTraits.every(({ input }) => input.traitKey !== key),
-        )}
-        onSelect={(traitDef) => {
-          addedTraitKeyRef.current = traitDef.key;
-          draft.addTrait(traitDef);
-        }}
-      />
+    <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        <Section title={t('filters.breeds')} style={styles.section}>
+          <View style={styles.breeds}>
+            <BreedOptions
+              breeds={catalog.breeds}
+              breedCounts={breedCounts}
+              selectedBreeds={filter.breeds}
+              onChange={draft.setBreeds}
+            />
+          </View>
+        </Section>
+        <OnHandToggle
+          catalog={catalog}
+          isOn={filter.isOnHandOnly}
+          onChange={draft.setIsOnHandOnly}
+        />
+        <Section title={t('filters.ranges')} style={styles.section}>
+          {openTraits.length === 0 && (
+            <AppText variant="detail" color="secondary">
+              {t('filters.rangesHint')}
+            </AppText>
+          )}
+        </Section>
+        {openTraits.map((trait) => {
+          const { traitKey } = trait.input;
+          return (
+            <RangeEditor
+              key={traitKey}
+              trait={trait}
+              bulls={bulls}
+              onChange={draft.updateTrait}
+              onRemove={() => draft.removeTrait(traitKey)}
+              onFocus={scrollToEditor}
+              onLayout={(editor) => scrollToAddedEditor(traitKey, editor)}
+            />
+          );
+        })}
+        <TraitGroups
+          catalog={catalog}
+          traitDefs={traitDefs.filter(({ key }) =>
+            openTraits.every(({ input }) => input.traitKey !== key),
+          )}
+          onSelect={(traitDef) => {
+            addedTraitKeyRef.current = traitDef.key;
+            draft.addTrait(traitDef);
+          }}
+        />
+      </View>
     </BottomSheetScrollView>
   );
 }

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ChoiceChip } from '@/components/ChoiceChip';
@@ -23,8 +23,8 @@ interface RangeEditorProps {
   bulls: CatalogBull[];
   onChange: (input: RangeInput) => void;
   onRemove: () => void;
-  onFocus: () => void;
-  onLayout: ViewProps['onLayout'];
+  onFocus: (editor: View | null) => void;
+  onLayout: (editor: View | null) => void;
 }
 
 export function RangeEditor(props: RangeEditorProps): ReactElement {
@@ -33,10 +33,11 @@ export function RangeEditor(props: RangeEditorProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { getLabel, getUnit, formatPercentile } = useTraitFormatter();
+  const editorRef = useRef<View>(null);
   const label = getLabel(traitDef);
   const hasPercentiles = bulls.some((bull) => bull.percentiles[traitDef.key] !== undefined);
   return (
-    <View style={styles.editor} onLayout={onLayout}>
+    <View ref={editorRef} style={styles.editor} onLayout={() => onLayout(editorRef.current)}>
       <View style={styles.header}>
         <AppText role="heading" variant="heading" style={styles.title}>
           {label}{' '}
@@ -54,7 +55,7 @@ export function RangeEditor(props: RangeEditorProps): ReactElement {
         />
       </View>
       <TraitHistogram bulls={bulls} traitDef={traitDef} range={range} />
-      <BoundFields trait={trait} onChange={onChange} onFocus={onFocus} />
+      <BoundFields trait={trait} onChange={onChange} onFocus={() => onFocus(editorRef.current)} />
       {(hasPercentiles || input.maxPercentile !== null) && (
         <View style={styles.percentiles}>
           <AppText variant="detail" color="secondary" style={styles.percentileLabel}>

@@ -49,16 +49,19 @@ export function SwipeActions({ actions, children }: SwipeActionsProps): ReactEle
       overshootRight={false}
       renderRightActions={renderActions}
       childrenContainerStyle={styles.content}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
     >
-      {children}
+      <View style={isOpen && styles.inertContent}>{children}</View>
     </Swipeable>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
   content: { backgroundColor: palette.background },
+  // Releasing a swipe must not press the row.
+  inertContent: { pointerEvents: 'none' },
   actions: { flexDirection: 'row' },
   action: {
     minWidth: 88,
