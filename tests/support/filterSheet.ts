@@ -2,8 +2,8 @@ import { enterText, pressButton } from './renderApp';
 
 export async function openFilterTrait(group: string, traitLabel: string) {
   await pressButton(/^Filter/);
-  await pressButton(new RegExp(`^${group}`));
-  await pressButton(new RegExp(`^${traitLabel}.`));
+  await pressButton(group);
+  await pressButton(traitLabel);
 }
 
 /** Opens the filter sheet and types a minimum for calving ease, which two sample bulls lack. */

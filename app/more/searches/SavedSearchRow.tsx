@@ -68,34 +68,36 @@ export function SavedSearchRow(props: SavedSearchRowProps): ReactElement {
   return (
     <>
       <SwipeActions actions={actions}>
-        <View style={styles.row}>
-          <Touchable style={styles.summary} onPress={applySearch}>
-            <View style={styles.text}>
-              <AppText variant="heading">{name}</AppText>
-              {catalog && (
-                <AppText variant="detail" color="secondary" numberOfLines={3}>
-                  {describeFilter(filter) || t('searches.allBulls')}
+        {(isOpen) => (
+          <View style={styles.row}>
+            <Touchable style={styles.summary} onPress={isOpen ? undefined : applySearch}>
+              <View style={styles.text}>
+                <AppText variant="heading">{name}</AppText>
+                {catalog && (
+                  <AppText variant="detail" color="secondary" numberOfLines={3}>
+                    {describeFilter(filter) || t('searches.allBulls')}
+                  </AppText>
+                )}
+                {missingTraitKeys.length > 0 && (
+                  <AppText variant="detail" color="error">
+                    {t('searches.missingTraits.note', { traits: missingTraits })}
+                  </AppText>
+                )}
+                <AppText variant="caption" color="tertiary">
+                  {t('searches.savedOn', { date: formatDate(new Date(search.createdAt)) })}
                 </AppText>
-              )}
-              {missingTraitKeys.length > 0 && (
-                <AppText variant="detail" color="error">
-                  {t('searches.missingTraits.note', { traits: missingTraits })}
-                </AppText>
-              )}
-              <AppText variant="caption" color="tertiary">
-                {t('searches.savedOn', { date: formatDate(new Date(search.createdAt)) })}
-              </AppText>
-            </View>
-            {catalog && <MatchCount catalog={catalog} filter={filter} />}
-          </Touchable>
-          <IconButton
-            icon="dots-vertical"
-            color="secondary"
-            label={t('searches.actions', { name })}
-            onPress={() => setIsMenuOpen(true)}
-            style={styles.menuButton}
-          />
-        </View>
+              </View>
+              {catalog && <MatchCount catalog={catalog} filter={filter} />}
+            </Touchable>
+            <IconButton
+              icon="dots-vertical"
+              color="secondary"
+              label={t('searches.actions', { name })}
+              onPress={() => setIsMenuOpen(true)}
+              style={styles.menuButton}
+            />
+          </View>
+        )}
       </SwipeActions>
       {isMenuOpen && (
         <ActionSheet title={name} actions={actions} onClose={() => setIsMenuOpen(false)} />

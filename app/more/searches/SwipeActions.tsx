@@ -11,7 +11,8 @@ import { createThemedStyles } from '@/src/hooks/theme';
 
 interface SwipeActionsProps {
   actions: SheetAction[];
-  children: ReactNode;
+  /** `isOpen` is true from the start of a swipe until the row closes. */
+  children: (isOpen: boolean) => ReactNode;
 }
 
 /** Reveals `actions` when its child is swiped to the left. */
@@ -53,15 +54,13 @@ export function SwipeActions({ actions, children }: SwipeActionsProps): ReactEle
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
     >
-      <View style={isOpen && styles.inertContent}>{children}</View>
+      {children(isOpen)}
     </Swipeable>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
   content: { backgroundColor: palette.background },
-  // Releasing a swipe must not press the row.
-  inertContent: { pointerEvents: 'none' },
   actions: { flexDirection: 'row' },
   action: {
     minWidth: 88,
