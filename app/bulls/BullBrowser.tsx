@@ -13,6 +13,7 @@ import { useBullCriteriaStore } from '@/src/stores/bullCriteria';
 
 import { BreedChips } from './BreedChips';
 import { BullList } from './BullList';
+import { CompareButton } from './compare/CompareButton';
 import { CriteriaBar } from './filter/CriteriaBar';
 import { FilterButton } from './filter/FilterButton';
 import { FilterSheet } from './filter/FilterSheet';
@@ -48,12 +49,15 @@ export function BullBrowser({ catalog }: { catalog: InstalledCatalog }): ReactEl
       subtitle={subtitle}
       isScrollable={false}
       headerActions={
-        <IconButton
-          icon="bookmark-outline"
-          label={t('searches.title')}
-          onPress={() => navigation.navigate('SavedSearches')}
-          style={styles.lastHeaderAction}
-        />
+        <>
+          <CompareButton />
+          <IconButton
+            icon="bookmark-outline"
+            label={t('searches.title')}
+            onPress={() => navigation.navigate('SavedSearches')}
+            style={styles.lastHeaderAction}
+          />
+        </>
       }
     >
       <View style={styles.search}>

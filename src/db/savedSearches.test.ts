@@ -28,7 +28,10 @@ test('reads back every field exactly', async () => {
 
 test('lists the newest search first', async () => {
   await writeSavedSearch(database, buildSavedSearch({ name: 'Old' }));
-  await writeSavedSearch(database, buildSavedSearch({ name: 'New', createdAt: '2027-02-01T00:00:00.000Z' }));
+  await writeSavedSearch(
+    database,
+    buildSavedSearch({ name: 'New', createdAt: '2027-02-01T00:00:00.000Z' }),
+  );
 
   expect(await readSavedSearches(database)).toMatchObject([{ name: 'New' }, { name: 'Old' }]);
 });

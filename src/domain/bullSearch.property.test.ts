@@ -55,7 +55,10 @@ const typedRangeArbitrary = fc
 const criteriaArbitrary = fc.record({
   terms: fc.shuffledSubarray(['CED', 'rio', 'rí', 'vil', 'penon', 'Mark'], { maxLength: 2 }),
   breeds: fc.subarray([...BREEDS]),
-  ranges: fc.uniqueArray(typedRangeArbitrary, { selector: (range) => range.traitKey, maxLength: 2 }),
+  ranges: fc.uniqueArray(typedRangeArbitrary, {
+    selector: (range) => range.traitKey,
+    maxLength: 2,
+  }),
   isOnHandOnly: fc.constantFrom(false, false, true),
   units: fc.constantFrom(...UNIT_SYSTEMS),
 });
@@ -73,7 +76,12 @@ function parseCriteria({ terms, breeds, ranges, isOnHandOnly, units }) {
       { ...range, min: { text: String(range.min ?? '') }, max: { text: String(range.max ?? '') } },
       getDisplayUnit(TRAIT_DEFS[range.traitKey], units),
     ).range;
-  return buildFilter({ query: terms.join(' '), breeds, isOnHandOnly, ranges: ranges.map(parseRange) });
+  return buildFilter({
+    query: terms.join(' '),
+    breeds,
+    isOnHandOnly,
+    ranges: ranges.map(parseRange),
+  });
 }
 
 /** The reference compares displayed values with typed bounds, and converts no bound. */
@@ -82,7 +90,8 @@ function matchesReference(bull, criteria, isMissingValueAccepted = false) {
     if (!bull.traits[traitKey]) return isMissingValueAccepted;
     const [catalogValue, , percentile] = bull.traits[traitKey];
     const { value } = getDisplayValue(catalogValue, TRAIT_DEFS[traitKey], criteria.units);
-    const isInPercentile = percentile === null ? isMissingValueAccepted : percentile <= maxPercentile;
+    const isInPercentile =
+      percentile === null ? isMissingValueAccepted : percentile <= maxPercentile;
     return (
       value >= (min ?? -Infinity) &&
       value <= (max ?? Infinity) &&
@@ -145,7 +154,8 @@ test('the order is by value with missing values last, then by name', () => {
       const getRank = ({ traits }) =>
         traits[sort.sortKey] ? traits[sort.sortKey][0] * (sort.sortDir === 'asc' ? 1 : -1) : 1000;
       const expectedBulls = [...inputs].sort(
-        (left, right) => getRank(left) - getRank(right) || left.name.localeCompare(right.name, 'en'),
+        (left, right) =>
+          getRank(left) - getRank(right) || left.name.localeCompare(right.name, 'en'),
       );
 
       expect(getIds(sortBulls(installBulls(inputs).bulls, sort))).toEqual(getIds(expectedBulls));
@@ -159,7 +169,10 @@ test('a saved search that is reopened and applied in other units keeps its resul
     fc.property(bullsArbitrary, criteriaArbitrary, (inputs, criteria) => {
       const catalog = installBulls(inputs);
       const storedJson = JSON.stringify(buildSavedSearch(parseCriteria(criteria)));
-      const { filter } = resolveSavedSearch(savedSearchSchema.parse(JSON.parse(storedJson)), catalog);
+      const { filter } = resolveSavedSearch(
+        savedSearchSchema.parse(JSON.parse(storedJson)),
+        catalog,
+      );
       const otherUnits = criteria.units === 'us' ? 'metric' : 'us';
 
       const ranges = filter.ranges.map((range) => {

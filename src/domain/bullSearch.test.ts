@@ -46,7 +46,10 @@ describe('searchBulls', () => {
   });
 
   test('counts a value without a percentile as missing under maxPercentile', () => {
-    const result = search({ breeds: ['angus'], ranges: [buildRange('Milk', { maxPercentile: 50 })] });
+    const result = search({
+      breeds: ['angus'],
+      ranges: [buildRange('Milk', { maxPercentile: 50 })],
+    });
 
     expect(result).toMatchObject({ bulls: [], missingValueCount: 3 });
   });

@@ -12,7 +12,10 @@ const POUNDS = { unit: 'lb', factor: 1, maxDecimals: 1 };
 const KILOGRAMS = { unit: 'kg', factor: 0.45359237, maxDecimals: 1 };
 
 const parseBounds = (min, max) =>
-  parseRangeInput({ ...createEmptyRangeInput('BW'), min: { text: min }, max: { text: max } }, POUNDS);
+  parseRangeInput(
+    { ...createEmptyRangeInput('BW'), min: { text: min }, max: { text: max } },
+    POUNDS,
+  );
 
 test.each([
   ['-1.2', -1.2],
@@ -35,7 +38,13 @@ test.each(['abc', '-', '.', '1.2.3', '1,000.5', '1e3', '0x10', '--1', '1 0', '10
 );
 
 test('isDecimalPrefix accepts only a sign and a separator', () => {
-  expect(['-', '+,', '.', '--', 'a'].map(isDecimalPrefix)).toEqual([true, true, true, false, false]);
+  expect(['-', '+,', '.', '--', 'a'].map(isDecimalPrefix)).toEqual([
+    true,
+    true,
+    true,
+    false,
+    false,
+  ]);
 });
 
 test.each([

@@ -8,6 +8,12 @@ import { getTraitAbbreviation } from '@/src/domain/traits';
 
 import { useTraitFormatter } from './traitFormatter';
 
+const NO_BREAK_SPACE = '\u00a0';
+
+function preventWrapping(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}
+
 /** Returns a function that writes a filter as `“cedar” · Angus · CED ≥ 10% · BW ≤ 1 lb`. */
 export function useDescribeFilter(
   catalog: InstalledCatalog | null,
@@ -31,7 +37,8 @@ export function useDescribeFilter(
       describeBounds(range, traitDef),
       percentile === null ? '' : t('filters.inTopPercent', { percentile }),
     ];
-    return `${getTraitAbbreviation(traitDef)} ${limits.filter(Boolean).join(', ')}`;
+    const limitText = limits.filter(Boolean).map(preventWrapping).join(', ');
+    return `${getTraitAbbreviation(traitDef)}${NO_BREAK_SPACE}${limitText}`;
   };
 
   return ({ query, breeds, ranges, isOnHandOnly }) =>

@@ -17,6 +17,7 @@ test('filter sheet', async ({ app, page, t, capture }) => {
   await filters.addTrait('calving', 'BW');
   await filters.getBoundField('min').fill('2');
   await filters.getBoundField('max').fill('1');
+  await filters.getBoundField('min').focus();
   await capture('sheet-error');
   await filters.getBoundField('min').fill('');
   await filters.getBoundField('min', 0).focus();
@@ -52,7 +53,7 @@ test('saved searches', async ({ app, page, t, capture, server }) => {
   await capture('name-error');
   await filters.submitName(t('searches.namePlaceholder'));
 
-  await page.getByRole('checkbox', { name: /^Angus/ }).click();
+  await page.getByRole('checkbox', { name: /^Angus \d/ }).click();
   await filters.openSheet();
   await filters.addTrait('carcass', 'Marb');
   await page.getByRole('checkbox', { name: '25%' }).last().click();

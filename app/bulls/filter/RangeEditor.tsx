@@ -57,7 +57,11 @@ export function RangeEditor(props: RangeEditorProps): ReactElement {
       <TraitHistogram bulls={bulls} traitDef={traitDef} range={range} />
       <BoundFields trait={trait} onChange={onChange} onFocus={() => onFocus(editorRef.current)} />
       {(hasPercentiles || input.maxPercentile !== null) && (
-        <View style={styles.percentiles}>
+        <View
+          role="group"
+          aria-label={`${label}, ${t('filters.topOfBreed')}`}
+          style={styles.percentiles}
+        >
           <AppText variant="detail" color="secondary" style={styles.percentileLabel}>
             {t('filters.topOfBreed')}
           </AppText>

@@ -37,6 +37,7 @@ export const filters = {
     tooNarrow: 'No listed value fits between these limits. Use fewer decimals.',
   },
   apply: 'Apply',
+  applyCount_zero: 'Apply · 0 bulls',
   applyCount_one: 'Apply · {{count, number}} bull',
   applyCount_other: 'Apply · {{count, number}} bulls',
   missingValues_one: '{{count, number}} bull left out for lacking a value',

@@ -10,6 +10,7 @@ export const searches = {
   namePlaceholder: 'Heifer bulls',
   nameError: 'Enter a name of 1 to {{maxLength}} characters.',
   allBulls: 'All bulls',
+  bullUnit_zero: 'bulls',
   bullUnit_one: 'bull',
   bullUnit_other: 'bulls',
   rename: 'Rename',

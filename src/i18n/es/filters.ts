@@ -40,6 +40,7 @@ export const filters: Translation<typeof english> = {
     tooNarrow: 'Ningún valor cabe entre estos límites. Use menos decimales.',
   },
   apply: 'Aplicar',
+  applyCount_zero: 'Aplicar · 0 toros',
   applyCount_one: 'Aplicar · {{count, number}} toro',
   applyCount_other: 'Aplicar · {{count, number}} toros',
   missingValues_one: '{{count, number}} toro omitido por falta de dato',

@@ -13,6 +13,7 @@ export const searches: Translation<typeof english> = {
   namePlaceholder: 'Toros para vaquillas',
   nameError: 'Escriba un nombre de 1 a {{maxLength}} caracteres.',
   allBulls: 'Todos los toros',
+  bullUnit_zero: 'toros',
   bullUnit_one: 'toro',
   bullUnit_other: 'toros',
   rename: 'Renombrar',

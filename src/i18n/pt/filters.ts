@@ -40,6 +40,7 @@ export const filters: Translation<typeof english> = {
     tooNarrow: 'Nenhum valor cabe entre estes limites. Use menos casas decimais.',
   },
   apply: 'Aplicar',
+  applyCount_zero: 'Aplicar · 0 touros',
   applyCount_one: 'Aplicar · {{count, number}} touro',
   applyCount_other: 'Aplicar · {{count, number}} touros',
   missingValues_one: '{{count, number}} touro de fora por falta de valor',

@@ -13,6 +13,7 @@ export const searches: Translation<typeof english> = {
   namePlaceholder: 'Touros para novilhas',
   nameError: 'Digite um nome de 1 a {{maxLength}} caracteres.',
   allBulls: 'Todos os touros',
+  bullUnit_zero: 'touros',
   bullUnit_one: 'touro',
   bullUnit_other: 'touros',
   rename: 'Renomear',
