@@ -33,6 +33,15 @@ function normalizePostalCode(text: string): string {
     .replace(ZIP_PLUS_FOUR_PATTERN, '$1');
 }
 
+// A national supplier lists tens of thousands of codes, too many to normalize on each keystroke.
+const normalizedPostalCodesByRep = new WeakMap<Rep, string[]>();
+
+function getNormalizedPostalCodes(rep: Rep): string[] {
+  const codes = normalizedPostalCodesByRep.get(rep) ?? rep.postalCodes.map(normalizePostalCode);
+  normalizedPostalCodesByRep.set(rep, codes);
+  return codes;
+}
+
 function getSharedPrefixLength(left: string, right: string): number {
   const mismatchIndex = [...left].findIndex((character, index) => character !== right[index]);
   return mismatchIndex === -1 ? left.length : mismatchIndex;
@@ -56,12 +65,11 @@ function listByDistance(reps: Rep[], origin: Point, isEstimate: boolean): RepRes
 }
 
 function findRepsWithLongestPrefix(reps: Rep[], postalCode: string): Rep[] {
+  const minPrefix = postalCode.slice(0, MIN_POSTAL_PREFIX_LENGTH);
   const prefixLengths = reps.map((rep) =>
-    rep.postalCodes.reduce(
-      (longest, code) =>
-        Math.max(longest, getSharedPrefixLength(postalCode, normalizePostalCode(code))),
-      0,
-    ),
+    getNormalizedPostalCodes(rep)
+      .filter((code) => code.startsWith(minPrefix))
+      .reduce((longest, code) => Math.max(longest, getSharedPrefixLength(postalCode, code)), 0),
   );
   const requiredLength = Math.max(MIN_POSTAL_PREFIX_LENGTH, ...prefixLengths);
   return reps.filter((_rep, index) => prefixLengths[index] === requiredLength);
@@ -69,9 +77,7 @@ function findRepsWithLongestPrefix(reps: Rep[], postalCode: string): Rep[] {
 
 function searchByPostalCode(reps: Rep[], query: string): RepResult[] {
   const postalCode = normalizePostalCode(query);
-  const servingReps = reps.filter((rep) =>
-    rep.postalCodes.some((code) => normalizePostalCode(code) === postalCode),
-  );
+  const servingReps = reps.filter((rep) => getNormalizedPostalCodes(rep).includes(postalCode));
   const isServed = servingReps.length > 0;
   const matchedReps = isServed ? servingReps : findRepsWithLongestPrefix(reps, postalCode);
   const [origin] = matchedReps;
