@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 interface EmptyStateProps {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   message: string;
   /** The buttons for the next action. */
@@ -19,9 +19,11 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <View style={styles.circle}>
-        <Icon name={icon} size={36} />
-      </View>
+      {icon && (
+        <View style={styles.circle}>
+          <Icon name={icon} size={36} />
+        </View>
+      )}
       <AppText role="heading" variant="title" style={styles.text}>
         {title}
       </AppText>

@@ -32,7 +32,7 @@ export function NoticeBar(props: NoticeBarProps): ReactElement {
         <AppText
           variant="detail"
           color={color}
-          role={isError ? 'alert' : undefined}
+          role={isError && !onPress ? 'alert' : undefined}
           style={styles.message}
         >
           {message}
