@@ -45,4 +45,8 @@ test('settings', async ({ app, page, t, capture }) => {
   await page.getByRole('tab', { name: t('common.tabs.more') }).click();
   await page.getByRole('button', { name: t('settings.title') }).click();
   await capture('settings');
+
+  await page.getByRole('button', { name: t('catalog.checkForUpdate') }).click();
+  await expect(page.getByText(t('catalog.upToDate'))).toBeVisible();
+  await capture('settings-up-to-date');
 });
