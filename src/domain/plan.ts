@@ -60,6 +60,11 @@ export function isBreedingStep({ protocol }: Schedule, step: PlanStep): boolean 
   return step.protocolStepIndex === findBreedingStepIndex(protocol.steps);
 }
 
+export function compareSteps(first: PlanStep, second: PlanStep): number {
+  if (first.at === second.at) return 0;
+  return first.at < second.at ? -1 : 1;
+}
+
 export interface StepPair {
   previousStep: PlanStep;
   step: PlanStep;

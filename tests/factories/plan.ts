@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { parseLocalTime } from '@/src/domain/localTime';
-import type { Plan } from '@/src/domain/plan';
+import type { Plan, PlanStep } from '@/src/domain/plan';
 import { PROTOCOLS } from '@/src/domain/protocols';
 import { createSchedule } from '@/src/domain/schedule';
+import { saveStep } from '@/src/domain/scheduleEdits';
+import { createI18n } from '@/src/i18n';
+import { createFormatter } from '@/src/i18n/formatter';
+import { createPlanText } from '@/src/i18n/planText';
 
 export function getProtocol(protocolId: string) {
   return PROTOCOLS.find((protocol) => protocol.id === protocolId)!;
@@ -28,4 +32,12 @@ export function buildPlan(overrides: Partial<Plan> & { protocolId?: string } = {
     ...createSchedule(protocol, parseLocalTime(breedingAt), randomUUID),
     ...fields,
   };
+}
+
+export function editStep(plan: Plan, index: number, changes: Partial<PlanStep>): Plan {
+  return { ...plan, ...saveStep(plan, { ...plan.steps[index]!, ...changes }) };
+}
+
+export function createEnglishPlanText() {
+  return createPlanText(createI18n('en').t, createFormatter('en', 'en-US'));
 }
