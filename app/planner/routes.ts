@@ -1,3 +1,5 @@
+import { PlanDetailScreen } from './detail/PlanDetailScreen';
+import { PlanFormScreen } from './form/PlanFormScreen';
 import type { RouteTable } from '../navigation/types';
 
 declare module '../navigation/types' {
@@ -8,4 +10,7 @@ declare module '../navigation/types' {
   }
 }
 
-export const PLANNER_ROUTES: RouteTable = {};
+export const PLANNER_ROUTES: RouteTable = {
+  PlanDetail: { component: PlanDetailScreen, hidesTabBar: true },
+  PlanForm: { component: PlanFormScreen, hidesTabBar: true },
+};

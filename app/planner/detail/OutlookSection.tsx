@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { ListItem } from '@/components/ListItem';
+import { Section } from '@/components/Section';
+import type { Plan } from '@/src/domain/plan';
+import { usePlanText } from '@/src/hooks/planText';
+import { describeOutlook } from '@/src/i18n/planSummary';
+
+export function OutlookSection({ plan }: { plan: Plan }): ReactElement {
+  const text = usePlanText();
+  return (
+    <Section title={text.t('planner.outlook.title')} style={styles.section}>
+      {describeOutlook(plan, text).map(({ label, value, detail }) => (
+        <ListItem
+          key={label}
+          title={label}
+          subtitle={detail}
+          trailing={
+            <AppText variant="heading" style={styles.value}>
+              {value}
+            </AppText>
+          }
+          hasDivider
+        />
+      ))}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 0 },
+  value: { maxWidth: '50%', textAlign: 'right' },
+});

@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { Section } from '@/components/Section';
+import { StatCards } from '@/components/StatCards';
+import { SPACE } from '@/constants/theme';
+import type { Plan } from '@/src/domain/plan';
+import { getPlanStatus } from '@/src/domain/planProgress';
+import { useCurrentTime } from '@/src/hooks/currentTime';
+import { usePlan } from '@/src/hooks/plans';
+import { usePlanText } from '@/src/hooks/planText';
+import { describePlan, describeSupplies, listPlanCautions } from '@/src/i18n/planSummary';
+
+import { OutlookSection } from './OutlookSection';
+import { PlanFooter } from './PlanFooter';
+import { PlanMenu } from './PlanMenu';
+import { ReminderToggle } from './ReminderToggle';
+import { useCalendarActions } from './useCalendarActions';
+import type { ScreenProps } from '../../navigation/types';
+import { PlanPlaceholder } from '../PlanPlaceholder';
+import { ScheduleSection } from '../schedule/ScheduleSection';
+import { useCommitPlan } from '../useCommitPlan';
+
+export function PlanDetailScreen({ route }: ScreenProps<'PlanDetail'>): ReactElement {
+  const planQuery = usePlan(route.params.planId);
+  if (!planQuery.data) return <PlanPlaceholder query={planQuery} />;
+  return <PlanDetail key={planQuery.data.id} plan={planQuery.data} />;
+}
+
+function PlanDetail({ plan }: { plan: Plan }): ReactElement {
+  const text = usePlanText();
+  const { t } = text;
+  const status = getPlanStatus(plan, useCurrentTime());
+  const commitPlan = useCommitPlan(plan);
+  const calendar = useCalendarActions(plan);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const supplies = describeSupplies(plan, text);
+
+  return (
+    <ScreenFrame
+      title={plan.name}
+      subtitle={describePlan(plan, text)}
+      headerActions={
+        <IconButton
+          icon="dots-vertical"
+          label={t('common.moreActions')}
+          onPress={() => setIsMenuOpen(true)}
+          style={styles.menuButton}
+        />
+      }
+      footer={<PlanFooter plan={plan} calendar={calendar} />}
+    >
+      <ScheduleSection
+        detail={t(`planner.status.${status}`)}
+        schedule={plan}
+        savedSchedule={plan}
+        onChange={({ protocol, breedingAt, steps }) =>
+          commitPlan({ id: plan.id, protocol, breedingAt, steps })
+        }
+      />
+      {status !== 'completed' && <ReminderToggle plan={plan} />}
+      {supplies.length > 0 && (
+        <Section title={t('planner.supplies.title')}>
+          <StatCards stats={supplies} />
+        </Section>
+      )}
+      <OutlookSection plan={plan} />
+      <AppText variant="detail" color="secondary">
+        {listPlanCautions(plan, text).join(' ')}
+      </AppText>
+      <PlanMenu
+        plan={plan}
+        calendar={calendar}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  menuButton: { marginRight: -SPACE.md },
+});

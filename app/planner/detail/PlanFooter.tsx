@@ -1,0 +1,60 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ButtonRow } from '@/components/ButtonRow';
+import { NoticeBar } from '@/components/NoticeBar';
+import { PillButton } from '@/components/PillButton';
+import type { Plan } from '@/src/domain/plan';
+import { useServices } from '@/src/services';
+
+import { ShareSheet } from './ShareSheet';
+import type { CalendarActions } from './useCalendarActions';
+
+interface PlanFooterProps {
+  plan: Plan;
+  calendar: CalendarActions;
+}
+
+export function PlanFooter({ plan, calendar }: PlanFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  const [isShareOpen, setIsShareOpen] = useState(false);
+  const isCurrent = calendar.state === 'current';
+  const problems = [
+    calendar.state === 'outOfDate' && !calendar.isBusy && t('planner.calendar.outOfDate'),
+    calendar.isDenied && t('planner.calendar.denied'),
+  ].filter(Boolean);
+  const settingsLink = {
+    label: t('common.openSettings'),
+    onPress: () => links.openSystemSettings(),
+  };
+
+  return (
+    <>
+      {problems.length > 0 && (
+        <NoticeBar
+          isError
+          icon="calendar-alert"
+          message={problems.join(' ')}
+          action={calendar.isDenied ? settingsLink : undefined}
+        />
+      )}
+      <ButtonRow>
+        <PillButton
+          variant="outlined"
+          icon="share-variant-outline"
+          label={t('common.share')}
+          onPress={() => setIsShareOpen(true)}
+        />
+        <PillButton
+          variant={isCurrent ? 'outlined' : 'filled'}
+          icon={isCurrent ? 'calendar-check-outline' : 'calendar-plus'}
+          label={t(`planner.calendar.${calendar.state === 'notExported' ? 'add' : 'update'}`)}
+          isBusy={calendar.isBusy}
+          onPress={() => calendar.applyChange('export')}
+        />
+      </ButtonRow>
+      <ShareSheet plan={plan} isOpen={isShareOpen} onClose={() => setIsShareOpen(false)} />
+    </>
+  );
+}

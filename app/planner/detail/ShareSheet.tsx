@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
+import type { Plan } from '@/src/domain/plan';
+import { usePlanText } from '@/src/hooks/planText';
+import { useShareText, useShareTextFile } from '@/src/hooks/sharing';
+import { buildIcsFile } from '@/src/i18n/planEvents';
+import { buildPlanSummary } from '@/src/i18n/planSummary';
+
+interface ShareSheetProps {
+  plan: Plan;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function ShareSheet({ plan, isOpen, onClose }: ShareSheetProps): ReactElement | null {
+  const text = usePlanText();
+  const { t } = text;
+  const shareText = useShareText();
+  const shareFile = useShareTextFile();
+  if (!isOpen) return null;
+
+  const actions: SheetAction[] = [
+    {
+      icon: 'message-text-outline',
+      title: t('planner.share.text'),
+      subtitle: t('planner.share.textDetail'),
+      onPress: () => shareText.mutate({ title: plan.name, message: buildPlanSummary(plan, text) }),
+    },
+    {
+      icon: 'calendar-export-outline',
+      title: t('planner.share.ics'),
+      subtitle: t('planner.share.icsDetail'),
+      onPress: () =>
+        shareFile.mutate({
+          title: plan.name,
+          extension: 'ics',
+          mimeType: 'text/calendar',
+          text: buildIcsFile(plan, text),
+        }),
+    },
+  ];
+  return <ActionSheet title={t('planner.share.title')} actions={actions} onClose={onClose} />;
+}

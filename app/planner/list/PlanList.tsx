@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Section } from '@/components/Section';
+import { SPACE } from '@/constants/theme';
+import type { Plan } from '@/src/domain/plan';
+import { listUpcomingSteps, partitionPlans } from '@/src/domain/planProgress';
+import { useCurrentTime } from '@/src/hooks/currentTime';
+
+import { NextStepCard } from './NextStepCard';
+import { PlanRow } from './PlanRow';
+
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+type SectionName = 'upcoming' | 'completed';
+type ListEntry = SectionName | Plan;
+
+export function PlanList({ plans }: { plans: Plan[] }): ReactElement {
+  const { t } = useTranslation();
+  const now = useCurrentTime();
+  const sections = partitionPlans(plans, now);
+  const [nextStep] = listUpcomingSteps(sections.upcoming, now);
+  const listSectionEntries = (name: SectionName): ListEntry[] =>
+    sections[name].length > 0 ? [name, ...sections[name]] : [];
+
+  return (
+    <FlashList
+      data={[...listSectionEntries('upcoming'), ...listSectionEntries('completed')]}
+      keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
+      getItemType={(entry) => typeof entry}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <Section title={t(`planner.list.${item}`)} style={styles.section} />
+        ) : (
+          <PlanRow plan={item} now={now} />
+        )
+      }
+      ListHeaderComponent={nextStep && <NextStepCard {...nextStep} now={now} />}
+      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+  section: { paddingTop: SPACE.lg },
+});
