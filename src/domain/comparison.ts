@@ -8,6 +8,11 @@ import { getDisplayValue } from './traits';
 export const MIN_COMPARED_COUNT = 2;
 export const MAX_COMPARED_COUNT = 4;
 
+/** `other` covers several breeds, whose EPDs have different bases. */
+export function isOneKnownBreed(bulls: CatalogBull[]): boolean {
+  return !hasMixedBreeds(bulls) && bulls[0]?.breed !== 'other';
+}
+
 /**
  * Returns the bulls that share the best value of a trait, as displayed in `units`.
  * Returns none across breeds, for a trait with no best direction, or when no value is worse.
@@ -17,7 +22,7 @@ export function findBestBulls(
   traitDef: TraitDef,
   units: UnitSystem,
 ): CatalogBull[] {
-  if (traitDef.hasNoBestDirection || hasMixedBreeds(bulls)) return [];
+  if (traitDef.hasNoBestDirection || !isOneKnownBreed(bulls)) return [];
 
   const sign = traitDef.higherIsBetter ? 1 : -1;
   const entries = bulls.flatMap((bull) => {

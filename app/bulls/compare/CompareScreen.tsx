@@ -6,9 +6,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { PillButton } from '@/components/PillButton';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { hasMixedBreeds } from '@/src/domain/bullSearch';
 import type { CatalogBull } from '@/src/domain/catalog';
-import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/src/domain/comparison';
+import { isOneKnownBreed, MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/src/domain/comparison';
 import { getTraitsOfBulls, groupTraits } from '@/src/domain/traits';
 import { useCatalog } from '@/src/hooks/catalog';
 import { useComparedBulls, useToggleComparedBull } from '@/src/hooks/comparison';
@@ -36,7 +35,7 @@ export function CompareScreen(): ReactElement {
   const isComplete = count >= MIN_COMPARED_COUNT;
   const sections = groupTraits(getTraitsOfBulls(catalog?.traitDefs ?? [], bulls));
   const subtitle =
-    firstBull && firstBull.breed !== 'other' && !hasMixedBreeds(bulls)
+    firstBull && isOneKnownBreed(bulls)
       ? t('compare.breedSubtitle', { count, breed: t(`bulls.breeds.${firstBull.breed}`) })
       : t('catalog.bullCount', { count });
 

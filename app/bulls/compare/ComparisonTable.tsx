@@ -7,9 +7,8 @@ import { NoticeBar } from '@/components/NoticeBar';
 import { Section } from '@/components/Section';
 import { SPACE } from '@/constants/theme';
 import type { TraitDef } from '@/contract/catalog';
-import { hasMixedBreeds } from '@/src/domain/bullSearch';
 import type { CatalogBull } from '@/src/domain/catalog';
-import { MIN_COMPARED_COUNT } from '@/src/domain/comparison';
+import { isOneKnownBreed, MIN_COMPARED_COUNT } from '@/src/domain/comparison';
 import type { TraitSection } from '@/src/domain/traits';
 
 import { ComparedNames, ComparedPhotos } from './ComparedBulls';
@@ -65,7 +64,7 @@ function Legend({ bulls }: { bulls: CatalogBull[] }): ReactElement {
   if (bulls.length < MIN_COMPARED_COUNT) {
     return <NoticeBar icon="information-outline" message={t('compare.needsSecondBull')} />;
   }
-  if (hasMixedBreeds(bulls)) {
+  if (!isOneKnownBreed(bulls)) {
     return <NoticeBar icon="information-outline" message={t('compare.mixedBreeds')} />;
   }
   return (

@@ -3,9 +3,8 @@ import type { TFunction } from 'i18next';
 import { describeBull } from '@/components/describeBull';
 import type { TraitDef } from '@/contract/catalog';
 import type { UnitSystem } from '@/contract/units';
-import { hasMixedBreeds } from '@/src/domain/bullSearch';
 import type { CatalogBull } from '@/src/domain/catalog';
-import { findBestBulls } from '@/src/domain/comparison';
+import { findBestBulls, isOneKnownBreed } from '@/src/domain/comparison';
 import { getTraitAbbreviation, type TraitSection } from '@/src/domain/traits';
 import type { useTraitFormatter } from '@/src/hooks/traitFormatter';
 
@@ -51,7 +50,7 @@ export function formatComparison(content: ComparisonContent): string {
     ]),
     [
       t('compare.sharedRankLegend'),
-      t(hasMixedBreeds(bulls) ? 'compare.mixedBreeds' : 'compare.sharedBestLegend'),
+      t(isOneKnownBreed(bulls) ? 'compare.sharedBestLegend' : 'compare.mixedBreeds'),
       t('bulls.detail.catalogVersion', { version: bulls[0]?.catalogVersion ?? '' }),
     ],
   ];
