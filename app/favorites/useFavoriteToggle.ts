@@ -1,9 +1,9 @@
-import { selectionAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
 import type { Favorite } from '@/src/domain/favorites';
 import { useBull } from '@/src/hooks/catalog';
 import { useAddFavorite, useDeleteFavorite, useFavorite } from '@/src/hooks/favorites';
+import { playHaptic } from '@/src/hooks/haptics';
 import { requestConfirmation } from '@/src/stores/confirmation';
 
 interface FavoriteToggle {
@@ -30,7 +30,7 @@ export function useFavoriteToggle(bullId: string, onRemoved?: () => void): Favor
   }
 
   async function toggleFavorite(): Promise<void> {
-    void selectionAsync();
+    playHaptic('selection');
     if (favorite) {
       if (await confirmRemoval(favorite)) deleteFavorite.mutate(bullId, { onSuccess: onRemoved });
     } else if (bull) {

@@ -52,6 +52,19 @@ test('the viewer pages on a swipe and zooms on a pinch', async ({ page, t }) => 
   await expect.poll(async () => (await secondPhoto.boundingBox()).width).toBeGreaterThan(2 * width);
 });
 
+test('pulling a photo down closes the viewer', async ({ page, t }) => {
+  await pressBull(page, t, FEATURED_BULL);
+  await clickButton(page, t('media.photo', { position: 1, total: 4 }));
+  await page.getByTestId('photo-viewer').hover();
+
+  await page.mouse.down();
+  await page.mouse.move(page.viewportSize().width / 2, page.viewportSize().height - 100, { steps: 12 });
+  await page.mouse.up();
+
+  await expect(page.getByTestId('photo-viewer')).toBeHidden();
+  await expect(page.getByRole('heading', { name: FEATURED_BULL })).toBeVisible();
+});
+
 test("a favorite's photo is displayed after a restart with the server stopped", async ({
   app,
   page,

@@ -8,7 +8,7 @@ import { Picture } from '@/components/Picture';
 import { Touchable } from '@/components/Touchable';
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACE } from '@/constants/theme';
 import { hasMixedBreeds } from '@/src/domain/bullSearch';
-import { type CatalogBull, getThumbnailUrl } from '@/src/domain/catalog';
+import type { CatalogBull } from '@/src/domain/catalog';
 import { MAX_COMPARED_COUNT } from '@/src/domain/comparison';
 import { createThemedStyles } from '@/src/hooks/theme';
 
@@ -30,7 +30,7 @@ export function ComparedPhotos({ bulls, onRemove }: ComparedPhotosProps): ReactE
       placeholder={<Picture url={undefined} />}
       renderCell={(bull) => (
         <>
-          <Picture url={getThumbnailUrl(bull)} style={styles.photo} />
+          <Picture url={bull.photoUrls[0]} previewUrl={bull.thumbnailUrl} style={styles.photo} />
           <Touchable
             aria-label={t('compare.remove', { name: bull.name })}
             onPress={() => onRemove(bull)}

@@ -91,11 +91,6 @@ function ValueCell({ bull, traitDef, isBest, formatter }: ValueCellProps): React
       </AppText>
       {percentile !== undefined && (
         <View style={styles.rank}>
-          <MeterBar
-            fraction={getPercentileFraction(percentile)}
-            color={isBest ? 'primary' : 'tertiary'}
-            style={styles.bar}
-          />
           <AppText
             variant="caption"
             color="secondary"
@@ -104,6 +99,11 @@ function ValueCell({ bull, traitDef, isBest, formatter }: ValueCellProps): React
           >
             {formatter.formatPercentile(percentile)}
           </AppText>
+          <MeterBar
+            fraction={getPercentileFraction(percentile)}
+            color={isBest ? 'primary' : 'tertiary'}
+            style={styles.bar}
+          />
         </View>
       )}
     </>
@@ -117,7 +117,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderBottomWidth: 1,
     borderBottomColor: palette.divider,
   },
-  rank: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  bar: { flex: 1 },
-  percentile: { minWidth: 30 },
+  rank: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  bar: { flex: 1, marginRight: SPACE.xs },
+  percentile: { minWidth: 28 },
 }));

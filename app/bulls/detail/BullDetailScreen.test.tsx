@@ -5,6 +5,7 @@ import { replaceFavorites } from '@/src/db/favorites';
 import { writeSettings } from '@/src/db/settings';
 import { buildCatalog, SAMPLE_BULLS } from '@/tests/factories/catalog';
 import { buildFavorite } from '@/tests/factories/favorite';
+import { storeTank } from '@/tests/factories/tanks';
 import { startMediaServer } from '@/tests/support/mediaServer';
 import { openTab, pressButton, renderApp } from '@/tests/support/renderApp';
 
@@ -54,6 +55,24 @@ describe('traits', () => {
     expect(await screen.findByText('Lower is better')).toBeOnTheScreen();
     expect(screen.getByText(/How reliable the EPD is/)).toBeOnTheScreen();
     expect(screen.getByText(/Where he ranks in his breed/)).toBeOnTheScreen();
+  });
+});
+
+describe('straws on hand', () => {
+  test('the row names their count and tank', async () => {
+    const line = { bullId: 'cedar-rim-landmark', straws: 24 };
+
+    await renderApp({ prepare: ({ userDatabase }) => storeTank(userDatabase, {}, [line]) });
+
+    expect(await screen.findByText('24 straws · Barn tank')).toBeOnTheScreen();
+  });
+
+  test('"Add to tank" opens the form with the bull chosen', async () => {
+    await openBull({ prepare: ({ userDatabase }) => storeTank(userDatabase) });
+
+    await pressButton('Add to tank');
+
+    expect(await screen.findByRole('button', { name: /^Bull.*Cedar Rim Landmark/ })).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,8 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Gallery, type GalleryRefType, type VerticalPullOptions } from 'react-native-zoom-toolkit';
 
 import { Picture } from '@/components/Picture';
 import { Touchable } from '@/components/Touchable';
@@ -13,9 +14,10 @@ import { useBull } from '@/src/hooks/catalog';
 import { BullPicture } from './BullPicture';
 import { MediaFrame } from './MediaFrame';
 import { MissingBull } from './MissingBull';
-import type { ScreenProps } from '../../navigation/types';
+import { type ScreenProps, useAppNavigation } from '../../navigation/types';
 
 const MAX_ZOOM_SCALE = 4;
+const CLOSING_PULL_DISTANCE = 120;
 
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactElement {
   const { bullId, photoIndex } = route.params;
@@ -26,6 +28,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactE
 
 function PhotoViewer({ bull, initialIndex }: { bull: Bull; initialIndex: number }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { width, height: windowHeight } = useWindowDimensions();
   const [height, setHeight] = useState(windowHeight);
   const [activeIndex, setActiveIndex] = useState(initialIndex);
@@ -33,6 +36,15 @@ function PhotoViewer({ bull, initialIndex }: { bull: Bull; initialIndex: number 
   const photos = getBullPhotos(bull);
   const activePhoto = photos[activeIndex] ?? photos.at(-1);
   if (!activePhoto) return <MissingBull bullId={bull.id} />;
+
+  // The gallery reports a released pull on every frame of its return animation.
+  const closeViewer = (): void => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+  const closeOnPull = ({ translateY, released }: VerticalPullOptions): void => {
+    'worklet';
+    if (released && translateY > CLOSING_PULL_DISTANCE) scheduleOnRN(closeViewer);
+  };
 
   const ownCount = bull.photoUrls.length;
   const describePhoto = (index: number): string =>
@@ -84,8 +96,9 @@ function PhotoViewer({ bull, initialIndex }: { bull: Bull; initialIndex: number 
           maxScale={MAX_ZOOM_SCALE}
           tapOnEdgeToItem={false}
           onIndexChange={setActiveIndex}
-          renderItem={(photo) => (
-            <BullPicture photo={photo} maxSize={{ width, height }} style={styles.photo} />
+          onVerticalPull={closeOnPull}
+          renderItem={(photo, index) => (
+            <View aria-hidden={index !== activeIndex}><BullPicture photo={photo} maxSize={{ width, height }} style={styles.photo} /></View>
           )}
         />
       </View>

@@ -31,12 +31,13 @@ interface TraitTablesProps {
 
 export function TraitTables({ bull, traitDefs }: TraitTablesProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [explainedTrait, setExplainedTrait] = useState<TraitDef>();
   if (traitDefs.length === 0)
     return <NoticeBar icon="information-outline" message={t('bulls.detail.noTraits')} />;
   return (
     <>
-      <AppText variant="caption" color="tertiary">
+      <AppText variant="caption" color="tertiary" style={styles.hint}>
         {t('bulls.detail.tapHint')}
       </AppText>
       {groupTraits(traitDefs).map((section) => (
@@ -95,7 +96,9 @@ interface TraitRowProps {
 function TraitRow({ bull, traitDef, onPress }: TraitRowProps): ReactElement {
   const styles = useStyles();
   const { getLabel, getUnit, formatValue, formatAccuracy, formatPercentile } = useTraitFormatter();
+  const abbreviation = getTraitAbbreviation(traitDef);
   const unit = getUnit(traitDef);
+  const isUnitShown = unit !== '' && !(unit === '$' && abbreviation.includes(unit));
   const accuracy = bull.accuracies[traitDef.key];
   const percentile = bull.percentiles[traitDef.key];
   return (
@@ -106,8 +109,8 @@ function TraitRow({ bull, traitDef, onPress }: TraitRowProps): ReactElement {
     >
       <View style={styles.nameCell}>
         <AppText variant="detailStrong">
-          {getTraitAbbreviation(traitDef)}
-          {unit !== '' && <AppText variant="caption" color="secondary">{`  ${unit}`}</AppText>}
+{abbreviation}
+          {isUnitShown && <AppText variant="caption" color="secondary">{`  ${unit}`}</AppText>}
         </AppText>
         <AppText variant="caption" color="secondary" {...CELL_TEXT}>
           {getLabel(traitDef)}
@@ -134,6 +137,7 @@ function TraitRow({ bull, traitDef, onPress }: TraitRowProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((palette) => ({
+  hint: { marginBottom: -SPACE.md },
   header: { flexDirection: 'row', marginTop: SPACE.xs },
   row: {
     minHeight: 52,

@@ -63,9 +63,9 @@ function VideoPlayer({ url }: { url: string }): ReactElement {
   return (
     <>
       <Video
-        testID="video-player"
         source={{ uri }}
         controls
+        paused={status === 'loading'}
         resizeMode="contain"
         ignoreSilentSwitch="ignore"
         style={styles.video}

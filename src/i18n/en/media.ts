@@ -1,5 +1,6 @@
 export const media = {
   availableOnline: 'Available online',
+  loadFailed: 'Could not load',
   offlineNotice: 'You are offline. Showing the pictures saved on this phone.',
   failed: 'The download failed. Check your connection and try again.',
   photo: 'Photo {{position}} of {{total}}',

@@ -68,7 +68,7 @@ export const bulls: Translation<typeof english> = {
     days_other: '{{count, number}} días',
     noTraits: 'El catálogo aún no tiene DEP de este toro.',
     missingMessage: 'El proveedor ya no ofrece este toro. Sus propios registros se conservan.',
-    addToTank: 'Al termo',
+    addToTank: 'Agregar al termo',
     tapHint: 'Toque un rasgo para ver qué significa.',
     catalogVersion: 'Catálogo {{version}} · Sirebook',
   },

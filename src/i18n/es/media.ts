@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const media: Translation<typeof english> = {
   availableOnline: 'Disponible con conexión',
+  loadFailed: 'No se pudo cargar',
   offlineNotice: 'Sin conexión. Se muestran las fotos guardadas en este teléfono.',
   failed: 'La descarga falló. Revise su conexión e intente de nuevo.',
   photo: 'Foto {{position}} de {{total}}',

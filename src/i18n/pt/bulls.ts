@@ -68,7 +68,7 @@ export const bulls: Translation<typeof english> = {
     days_other: '{{count, number}} dias',
     noTraits: 'O catálogo ainda não tem DEPs deste touro.',
     missingMessage: 'O fornecedor não oferece mais este touro. Seus registros continuam salvos.',
-    addToTank: 'No botijão',
+    addToTank: 'Pôr no botijão',
     tapHint: 'Toque em uma característica para entendê-la.',
     catalogVersion: 'Catálogo {{version}} · Sirebook',
   },

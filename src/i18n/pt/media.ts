@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const media: Translation<typeof english> = {
   availableOnline: 'Disponível on-line',
+  loadFailed: 'Não carregou',
   offlineNotice: 'Sem conexão. Mostrando as fotos salvas neste celular.',
   failed: 'O download falhou. Confira a conexão e tente de novo.',
   photo: 'Foto {{position}} de {{total}}',
