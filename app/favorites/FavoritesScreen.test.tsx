@@ -26,8 +26,6 @@ async function openFavorites(favorites, state = 'installed') {
   return app;
 }
 
-
-
 test('sorts favorites like the Bulls list', async () => {
   await openFavorites([ANVIL, LANDMARK]);
 

@@ -57,8 +57,11 @@ test('pulling a photo down closes the viewer', async ({ page, t }) => {
   await clickButton(page, t('media.photo', { position: 1, total: 4 }));
   await page.getByTestId('photo-viewer').hover();
 
+  // The gallery reads the direction from the velocity, which needs several small steps.
   await page.mouse.down();
-  await page.mouse.move(page.viewportSize().width / 2, page.viewportSize().height - 100, { steps: 12 });
+  await page.mouse.move(page.viewportSize().width / 2, page.viewportSize().height - 100, {
+    steps: 80,
+  });
   await page.mouse.up();
 
   await expect(page.getByTestId('photo-viewer')).toBeHidden();

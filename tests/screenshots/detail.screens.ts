@@ -73,7 +73,10 @@ test('detail', async ({ app, page, t, capture, server }) => {
   await clickButton(page, t('common.share'));
   await capture('share-sheet');
   await page.route(`${server.url}/media/*.mp4`, () => undefined);
-  await page.getByText(t('media.video', { position: 1 })).last().click();
+  await page
+    .getByText(t('media.video', { position: 1 }))
+    .last()
+    .click();
   await capture('share-progress');
 });
 
@@ -92,7 +95,9 @@ test('without a connection', async ({ app, page, t, capture, server }) => {
   await capture('photo-viewer-offline');
   await clickButton(page, t('common.back'));
   await clickButton(page, t('favorites.add'));
-  await scrollToTop(page.getByRole('button', { name: t('media.photo', { position: 1, total: 4 }) }));
+  await scrollToTop(
+    page.getByRole('button', { name: t('media.photo', { position: 1, total: 4 }) }),
+  );
   await capture('detail-offline');
 
   await page.getByRole('tab', { name: t('common.tabs.more') }).click();

@@ -20,7 +20,12 @@ export function BullPicture({ photo, ...pictureProps }: BullPictureProps): React
     <Picture
       url={photo.url}
       previewUrl={photo.previewUrl}
-      failureOverlay={<PhotoBadge label={t(isOffline ? 'media.availableOnline' : 'media.loadFailed')} style={styles.badge} />}
+      failureOverlay={
+        <PhotoBadge
+          label={t(isOffline ? 'media.availableOnline' : 'media.loadFailed')}
+          style={styles.badge}
+        />
+      }
       {...pictureProps}
     />
   );

@@ -98,7 +98,9 @@ function PhotoViewer({ bull, initialIndex }: { bull: Bull; initialIndex: number 
           onIndexChange={setActiveIndex}
           onVerticalPull={closeOnPull}
           renderItem={(photo, index) => (
-            <View aria-hidden={index !== activeIndex}><BullPicture photo={photo} maxSize={{ width, height }} style={styles.photo} /></View>
+            <View aria-hidden={index !== activeIndex}>
+              <BullPicture photo={photo} maxSize={{ width, height }} style={styles.photo} />
+            </View>
           )}
         />
       </View>

@@ -109,7 +109,7 @@ function TraitRow({ bull, traitDef, onPress }: TraitRowProps): ReactElement {
     >
       <View style={styles.nameCell}>
         <AppText variant="detailStrong">
-{abbreviation}
+          {abbreviation}
           {isUnitShown && <AppText variant="caption" color="secondary">{`  ${unit}`}</AppText>}
         </AppText>
         <AppText variant="caption" color="secondary" {...CELL_TEXT}>
