@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { clickButton, FEATURED_BULL, getBullRows, pressBull } from '../e2e/support/bullActions';
+import { storeTanks } from '../e2e/support/tankData';
 
 const NOTE = 'First-calf heifers, spring group';
 
@@ -10,6 +11,8 @@ function scrollToTop(locator) {
 test('favorites', async ({ app, page, t, capture, server }) => {
   const openTab = (name) => page.getByRole('tab', { name: t(`common.tabs.${name}`) }).click();
   await app.openWithCatalog();
+  const line = { bullId: '99AN1482', bullLabel: FEATURED_BULL, straws: 24 };
+  await storeTanks(app, [{ name: 'Barn tank', lines: [line] }]);
   await openTab('favorites');
   await capture('favorites-empty');
   await clickButton(page, t('favorites.empty.action'));
@@ -108,6 +111,7 @@ test('without a connection', async ({ app, page, t, capture, server }) => {
   await capture('pictures-missing');
   await page.route(`${server.url}/media/*`, () => undefined);
   await clickButton(page, t('media.offline.download'));
+  await page.getByRole('button', { name: t('common.cancel') }).scrollIntoViewIfNeeded();
   await capture('pictures-downloading');
 });
 

@@ -72,9 +72,9 @@ describe('straws on hand', () => {
 
     await pressButton('Add to tank');
 
-    expect(
-      await screen.findByRole('button', { name: /^Bull.*Cedar Rim Landmark/ }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Bull' })).toHaveTextContent(
+      /Cedar Rim Landmark/,
+    );
   });
 });
 
