@@ -87,7 +87,7 @@ export function CountStepper(props: CountStepperProps): ReactElement {
 const useStyles = createThemedStyles((palette) => ({
   field: { gap: SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
-  largeRow: { justifyContent: 'center' },
+  largeRow: { justifyContent: 'center', paddingTop: SPACE.md },
   label: { flex: 1, paddingRight: SPACE.sm },
   button: {
     borderRadius: CORNER_RADIUS.full,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getReminderTimes } from '@/src/domain/tanks/nitrogen';
 import { showErrorNotice } from '@/src/hooks/notices';
+import { useHasReminderPermission } from '@/src/hooks/planReminders';
 import { useReminderTanks } from '@/src/hooks/tanks';
 import { useServices } from '@/src/services';
 
@@ -14,9 +15,10 @@ export function useTankTasks(): void {
   const { reminders } = useServices();
   const navigation = useAppNavigation();
   const tanks = useReminderTanks();
+  const hasPermission = useHasReminderPermission();
 
   useEffect(() => {
-    if (!tanks) return;
+    if (!tanks || hasPermission === undefined) return;
     const tankReminders = tanks.flatMap((tank) =>
       getReminderTimes(tank).map(({ state, at }) => ({
         targetId: tank.id,
@@ -28,7 +30,7 @@ export function useTankTasks(): void {
     reminders.replaceReminders('tank', tankReminders).catch(() => {
       if (tankReminders.length > 0) showErrorNotice(t('tanks.nitrogen.reminderFailed'));
     });
-  }, [reminders, tanks, t]);
+  }, [reminders, tanks, hasPermission, t]);
 
   useEffect(
     () => reminders.onOpen('tank', (tankId) => navigation.navigate('TankNitrogen', { tankId })),

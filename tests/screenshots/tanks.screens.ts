@@ -50,7 +50,6 @@ test('first tank', async ({ app, page, t, capture }) => {
   await app.callFakes((fakes) => fakes.reminders.setPermission('denied'));
   await page.getByRole('switch').click();
   await capture('nitrogen-empty-denied');
-  await press(t('common.close'));
   await press(t('common.back'));
   await press(t('common.moreActions'));
   await page.getByRole('button', { name: t('tanks.history.title'), exact: true }).click();
@@ -81,6 +80,7 @@ test('changes', async ({ app, page, t, capture }) => {
   await press(t('tanks.use.fromLine', { line: ADVANCE.bullLabel }));
   const countInput = page.getByLabel(t('tanks.fields.straws'), { exact: true });
   await countInput.fill('12');
+  await countInput.blur();
   await capture('use-refused');
   await countInput.fill('3');
   await page.getByLabel(t('tanks.use.note')).fill('214, 309, 417');
@@ -101,6 +101,7 @@ test('changes', async ({ app, page, t, capture }) => {
   await openLineMenu();
   await pressExact(t('tanks.recount.title'));
   await countInput.fill('19');
+  await countInput.blur();
   await capture('recount');
   await press(t('tanks.recount.submit', { count: 19 }));
   await press(t('common.undo'));
@@ -140,11 +141,20 @@ test('overview and nitrogen', async ({ app, page, t, capture }) => {
 
   await press('Truck tank');
   await capture('tank-overdue');
-  await press(t('tanks.nitrogen.overdueBy', { count: 4 }));
+  await page
+    .getByText(t('tanks.nitrogen.overdueBy', { count: 4 }))
+    .last()
+    .click();
   await capture('nitrogen-overdue');
   await press(t('tanks.nitrogen.logFill'));
   await capture('log-fill');
   await press(t('tanks.nitrogen.saveFill'));
   await page.getByRole('switch').click();
   await capture('nitrogen');
+
+  await page.getByRole('tab', { name: t('common.tabs.bulls') }).click();
+  await page.getByPlaceholder(t('bulls.searchPlaceholder')).fill(LANDMARK.bullId);
+  await page.getByTestId('bull-name').first().click();
+  await press(`${t('tanks.strawsOnHand', { count: 32 })} · Barn tank`);
+  await capture('on-hand-locations');
 });

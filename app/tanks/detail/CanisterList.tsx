@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { PillButton } from '@/components/PillButton';
-import { Section } from '@/components/Section';
 import { SPACE } from '@/constants/theme';
 import type { InventoryLine } from '@/src/domain/tanks/entities';
 import { type Canister, groupByCanister, type TankSummary } from '@/src/domain/tanks/inventory';
@@ -13,6 +12,7 @@ import { playHaptic } from '@/src/hooks/haptics';
 import { useTanks } from '@/src/hooks/tanks';
 
 import { CanisterDial } from './CanisterDial';
+import { CanisterHeading } from './CanisterHeading';
 import { NitrogenBar } from './NitrogenBar';
 import { useAppNavigation } from '../../navigation/types';
 import { type LineSheetRequest, LineSheets } from '../changes/LineSheets';
@@ -58,7 +58,7 @@ export function CanisterList(props: CanisterListProps): ReactElement {
         getItemType={(row) => (isCanister(row) ? 'canister' : 'line')}
         renderItem={({ item: row }) =>
           isCanister(row) ? (
-            <CanisterHeading canister={row} />
+            <CanisterHeading canister={row} isSelected={row.canister === selectedCanister} />
           ) : (
             <LineRow line={row} onOpenSheet={setSheetRequest} />
           )
@@ -104,24 +104,8 @@ export function CanisterList(props: CanisterListProps): ReactElement {
   );
 }
 
-function CanisterHeading({ canister }: { canister: Canister }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Section
-      title={t('tanks.location.canister', { canister: canister.canister })}
-      detail={
-        canister.lines.length === 0
-          ? t('tanks.detail.emptyCanister')
-          : t('tanks.strawCount', { count: canister.strawCount })
-      }
-      style={styles.heading}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   header: { gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingTop: SPACE.lg },
-  heading: { paddingHorizontal: SPACE.lg, paddingTop: 20 },
   footer: { gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xl },
   emptyMessage: { textAlign: 'center' },
 });

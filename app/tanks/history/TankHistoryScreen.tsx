@@ -15,7 +15,6 @@ import { requestConfirmation } from '@/src/stores/confirmation';
 
 import { HistoryRow } from './HistoryRow';
 import { type ScreenProps, useAppNavigation } from '../../navigation/types';
-import { joinDetails } from '../descriptions';
 import { TankLoader } from '../TankLoader';
 
 const VISIBLE_CONTENT_POSITION = { disabled: true };
@@ -84,13 +83,14 @@ function UndoButton({ entry }: { entry: HistoryEntry }): ReactElement {
   const undoChange = useUndoChange();
 
   async function confirmUndo(): Promise<void> {
-    const summary = joinDetails([
-      `${t(`tanks.history.kinds.${entry.kind}`)} (${formatSignedNumber(entry.delta)})`,
+    const summary = [
       entry.bullLabel,
-    ]);
+      `${t(`tanks.history.kinds.${entry.kind}`)} (${formatSignedNumber(entry.delta)})`,
+      formatDateTime(new Date(entry.occurredAt)),
+    ];
     const isConfirmed = await requestConfirmation({
       title: t('tanks.history.undoTitle'),
-      message: `${summary}\n${formatDateTime(new Date(entry.occurredAt))}`,
+      message: summary.join('\n'),
       confirmLabel: t('common.undo'),
     });
     if (isConfirmed) undoChange.mutate(entry.changeId);

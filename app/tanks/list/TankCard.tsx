@@ -16,7 +16,8 @@ import { useAppNavigation } from '../../navigation/types';
 import { getCanisterFrame } from '../canisterLayout';
 import { describeRefill, describeTank } from '../descriptions';
 
-const DIAGRAM_SIZE = 56;
+const DIAGRAM_SIZE = 50;
+const DIAGRAM_RIM_WIDTH = 3;
 
 export function TankCard({ tank }: { tank: TankSummary }): ReactElement {
   const { t } = useTranslation();
@@ -78,7 +79,7 @@ export function TankCard({ tank }: { tank: TankSummary }): ReactElement {
 
 const useStyles = createThemedStyles((palette) => ({
   card: {
-    marginTop: SPACE.md,
+    marginBottom: SPACE.md,
     marginHorizontal: SPACE.lg,
     paddingHorizontal: SPACE.md,
     borderWidth: 1,
@@ -87,13 +88,15 @@ const useStyles = createThemedStyles((palette) => ({
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.md },
   diagram: {
-    width: DIAGRAM_SIZE,
-    height: DIAGRAM_SIZE,
+    width: DIAGRAM_SIZE + 2 * DIAGRAM_RIM_WIDTH,
+    height: DIAGRAM_SIZE + 2 * DIAGRAM_RIM_WIDTH,
     borderRadius: CORNER_RADIUS.full,
-    backgroundColor: palette.divider,
+    borderWidth: DIAGRAM_RIM_WIDTH,
+    borderColor: palette.surface,
+    backgroundColor: palette.surface,
   },
   stockedCanister: { backgroundColor: palette.primary },
-  emptyCanister: { backgroundColor: palette.background },
+  emptyCanister: { backgroundColor: palette.outline },
   text: { flex: 1 },
   total: { alignItems: 'flex-end' },
   refill: {

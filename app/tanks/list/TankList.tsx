@@ -60,12 +60,13 @@ export function TankList({ tanks }: { tanks: TankSummary[] }): ReactElement {
   const [expandedKey, setExpandedKey] = useState<string | null>(null);
   const [sheetRequest, setSheetRequest] = useState<LineSheetRequest | null>(null);
   const stocks = useMemo(() => groupByBull(tanks), [tanks]);
-  const searchStocks = useMemo(
-    () => createStockSearch(stocks, catalog?.bullsById),
-    [stocks, catalog],
-  );
   const isSearching = query.trim() !== '';
-  const rows = isSearching
+  // Indexed only during a search, because this screen also re-renders beneath a tank's screen.
+  const searchStocks = useMemo(
+    () => (isSearching ? createStockSearch(stocks, catalog?.bullsById) : null),
+    [isSearching, stocks, catalog],
+  );
+  const rows = searchStocks
     ? searchStocks(query).flatMap((stock) => buildBullRows(stock, true))
     : buildOverviewRows(tanks, stocks, expandedKey);
 
@@ -107,14 +108,12 @@ export function TankList({ tanks }: { tanks: TankSummary[] }): ReactElement {
 
   return (
     <>
-      {stocks.length > 0 || isSearching ? (
-        <SearchField
-          placeholder={t('tanks.search.placeholder')}
-          value={query}
-          onChangeText={setQuery}
-          style={styles.search}
-        />
-      ) : null}
+      <SearchField
+        placeholder={t('tanks.search.placeholder')}
+        value={query}
+        onChangeText={setQuery}
+        style={styles.search}
+      />
       <FlashList
         ref={listRef}
         data={rows}
@@ -144,6 +143,6 @@ export function TankList({ tanks }: { tanks: TankSummary[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
-  heading: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xl },
+  search: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  heading: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
 });
