@@ -28,7 +28,7 @@ const useStyles = createThemedStyles((palette) => ({
   track: {
     height: 6,
     borderRadius: CORNER_RADIUS.full,
-    backgroundColor: palette.divider,
+    backgroundColor: palette.outline,
     overflow: 'hidden',
   },
   fill: { height: '100%', borderRadius: CORNER_RADIUS.full },

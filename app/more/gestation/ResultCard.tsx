@@ -28,7 +28,7 @@ export function ResultCard({ direction, pregnancy, today }: ResultCardProps): Re
   const styles = useStyles();
   const isFromBreeding = direction === 'fromBreeding';
   return (
-    <View style={styles.card} aria-live="polite">
+    <View style={[styles.card, !pregnancy && styles.emptyCard]} aria-live="polite">
       <AppText variant="label" color="secondary">
         {t(isFromBreeding ? 'gestation.expectedCalving' : 'gestation.breedOn')}
       </AppText>
@@ -97,6 +97,8 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: CORNER_RADIUS.hero,
     backgroundColor: palette.surface,
   },
+  // The height of a result with its tiles, so the fields stay in place while a number is typed.
+  emptyCard: { minHeight: 267 },
   badge: {
     alignSelf: 'flex-start',
     marginTop: SPACE.xs,

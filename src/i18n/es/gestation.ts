@@ -34,7 +34,7 @@ export const gestation: Translation<typeof english> = {
   windowStart: 'Partos desde',
   windowEnd: 'Hasta',
   margin: '{{days}} días',
-  secondCalving: 'Segunda fecha de parto',
+  secondCalving: '2.ª fecha de parto',
   season: 'Temporada de partos',
   dateRange: '{{start}} al {{end}}',
   startPlan: 'Crear un plan para esta fecha',

@@ -34,7 +34,7 @@ export const gestation: Translation<typeof english> = {
   windowStart: 'Partos a partir de',
   windowEnd: 'Até',
   margin: '{{days}} dias',
-  secondCalving: 'Segunda data de parto',
+  secondCalving: '2ª data de parto',
   season: 'Estação de partos',
   dateRange: '{{start}} a {{end}}',
   startPlan: 'Criar um plano para esta data',
