@@ -20,7 +20,7 @@ function toColumnName(field: string): string {
 }
 
 /** Maps each field of `schema` to the column with the same name in snake case. */
-function defineTable<Schema extends z.ZodObject>(
+export function defineTable<Schema extends z.ZodObject>(
   tableName: string,
   schema: Schema,
   onExistingId: 'update' | 'ignore',

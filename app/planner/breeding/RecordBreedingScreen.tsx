@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { PillButton } from '@/components/PillButton';
+import { QueryPlaceholder } from '@/components/QueryPlaceholder';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { useBreedings, useSires } from '@/src/hooks/breeding';
+import { usePlan } from '@/src/hooks/plans';
+import { useTanks } from '@/src/hooks/tanks';
+
+import { BreedingForm } from './BreedingForm';
+import { type ScreenProps, useAppNavigation } from '../../navigation/types';
+
+export function RecordBreedingScreen({ route }: ScreenProps<'RecordBreeding'>): ReactElement {
+  const { planId } = route.params;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const planQuery = usePlan(planId);
+  const siresQuery = useSires(planId);
+  const breedingsQuery = useBreedings(planId);
+  const tanksQuery = useTanks();
+
+  if (planQuery.data && siresQuery.data && breedingsQuery.data && tanksQuery.data) {
+    return (
+      <BreedingForm
+        plan={planQuery.data}
+        sires={siresQuery.data}
+        tanks={tanksQuery.data}
+        isRepeat={breedingsQuery.data.length > 0}
+      />
+    );
+  }
+  const failedQuery = [siresQuery, breedingsQuery, tanksQuery].find((query) => query.isError);
+  return (
+    <ScreenFrame title={t('breeding.record')}>
+      {planQuery.data === null ? (
+        <EmptyState
+          icon="calendar-remove-outline"
+          title={t('planner.missing.title')}
+          message={t('planner.missing.message')}
+        >
+          <PillButton label={t('common.back')} onPress={navigation.goBack} />
+        </EmptyState>
+      ) : (
+        <QueryPlaceholder query={failedQuery ?? planQuery} />
+      )}
+    </ScreenFrame>
+  );
+}
