@@ -15,11 +15,13 @@ import { useTanks } from '@/src/hooks/tanks';
 import { joinDetails } from './descriptions';
 import { TankList } from './list/TankList';
 import { useExportActions } from './useExportActions';
+import { useOpenImport } from '../more/backup/useOpenImport';
 import { useAppNavigation } from '../navigation/types';
 
 export function TanksScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const openImport = useOpenImport();
   const tanksQuery = useTanks();
   const tanks = tanksQuery.data;
   const addTank = (): void => navigation.navigate('TankForm', {});
@@ -34,6 +36,7 @@ export function TanksScreen(): ReactElement {
           message={t('tanks.empty.message')}
         >
           <PillButton icon="plus" label={t('tanks.addTank')} onPress={addTank} />
+          <PillButton variant="link" label={t('backup.importTank')} onPress={openImport} />
         </EmptyState>
       ) : (
         <QueryPlaceholder query={tanksQuery} />
@@ -46,6 +49,7 @@ function TankOverview(props: { tanks: TankSummary[]; onAddTank: () => void }): R
   const { tanks, onAddTank } = props;
   const { t } = useTranslation();
   const exportActions = useExportActions(tanks);
+  const openImport = useOpenImport();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
@@ -72,7 +76,10 @@ function TankOverview(props: { tanks: TankSummary[]; onAddTank: () => void }): R
       {isMenuOpen && (
         <ActionSheet
           title={t('tanks.allTanks')}
-          actions={exportActions}
+          actions={[
+            { icon: 'tray-arrow-down', title: t('backup.importTank'), onPress: openImport },
+            ...exportActions,
+          ]}
           onClose={() => setIsMenuOpen(false)}
         />
       )}

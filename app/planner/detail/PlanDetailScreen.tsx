@@ -20,6 +20,7 @@ import { PlanMenu } from './PlanMenu';
 import { ReminderToggle } from './ReminderToggle';
 import { useCalendarActions } from './useCalendarActions';
 import type { ScreenProps } from '../../navigation/types';
+import { PlanSires } from '../breeding/PlanSires';
 import { PlanPlaceholder } from '../PlanPlaceholder';
 import { ScheduleSection } from '../schedule/ScheduleSection';
 import { useCommitPlan } from '../useCommitPlan';
@@ -67,6 +68,7 @@ function PlanDetail({ plan }: { plan: Plan }): ReactElement {
           <StatCards stats={supplies} />
         </Section>
       )}
+      <PlanSires plan={plan} />
       <OutlookSection plan={plan} />
       <AppText variant="detail" color="secondary">
         {listPlanCautions(plan, text).join(' ')}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import type { Plan } from '@/src/domain/plan';
+import { useSendPlan } from '@/src/hooks/backup';
 import { usePlanText } from '@/src/hooks/planText';
 import { useShareText, useShareTextFile } from '@/src/hooks/sharing';
 import { buildIcsFile } from '@/src/i18n/planEvents';
@@ -18,6 +19,7 @@ export function ShareSheet({ plan, isOpen, onClose }: ShareSheetProps): ReactEle
   const { t } = text;
   const shareText = useShareText();
   const shareFile = useShareTextFile();
+  const sendPlan = useSendPlan();
   if (!isOpen) return null;
 
   const actions: SheetAction[] = [
@@ -38,6 +40,12 @@ export function ShareSheet({ plan, isOpen, onClose }: ShareSheetProps): ReactEle
           mimeType: 'text/calendar',
           text: buildIcsFile(plan, text),
         }),
+    },
+    {
+      icon: 'cellphone-arrow-down',
+      title: t('backup.send'),
+      subtitle: t('backup.sendPlanHint'),
+      onPress: () => sendPlan.mutate(plan),
     },
   ];
   return <ActionSheet title={t('planner.share.title')} actions={actions} onClose={onClose} />;

@@ -6,6 +6,7 @@ import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { IconButton } from '@/components/IconButton';
 import { SPACE } from '@/constants/theme';
 import { sumStraws, type TankSummary } from '@/src/domain/tanks/inventory';
+import { useSendTank } from '@/src/hooks/backup';
 import { useDeleteTank } from '@/src/hooks/tankChanges';
 import { requestConfirmation } from '@/src/stores/confirmation';
 
@@ -17,6 +18,7 @@ export function TankMenu({ tank }: { tank: TankSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const exportActions = useExportActions([tank]);
+  const sendTank = useSendTank();
   const deleteTank = useDeleteTank(navigation.goBack);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -40,6 +42,11 @@ export function TankMenu({ tank }: { tank: TankSummary }): ReactElement {
       icon: 'pencil-outline',
       title: t('tanks.tankForm.editTitle'),
       onPress: () => navigation.navigate('TankForm', { tankId: tank.id }),
+    },
+    {
+      icon: 'cellphone-arrow-down',
+      title: t('backup.send'),
+      onPress: () => sendTank.mutate(tank),
     },
     ...exportActions,
     {

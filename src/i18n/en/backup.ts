@@ -1,1 +1,170 @@
-export const backup = {} as const;
+export const backup = {
+  title: 'Backup',
+  subtitle: 'Save, restore and import',
+  yourData: 'Your data',
+  settingsItem: 'Backup and restore',
+  lastBackup: 'Last backup',
+  noBackup: 'None yet',
+  daysAgo_zero: 'Today',
+  daysAgo_one: '{{count, number}} day ago',
+  daysAgo_other: '{{count, number}} days ago',
+  explanation:
+    'Your tanks, plans, favorites and searches are only on this phone. Save them to one file and keep it somewhere else, such as your email or a cloud drive.',
+  save: 'Save a backup',
+  fileTitle: 'Backup',
+  saved: {
+    title: 'Did you save the file?',
+    message: 'It counts as a backup once you have sent it or saved it outside this phone.',
+    confirm: 'Yes, it is saved',
+    cancel: 'Not yet',
+  },
+  tooLargeToSave:
+    'No backup was saved: your data is over 20 MB, the most that Sirebook can restore. Send each tank and plan as its own file instead.',
+  tooLargeToSend:
+    'Not sent: the file is over 20 MB, the most that Sirebook can import. You can still export the history as CSV.',
+  fromFile: 'From a file',
+  restore: 'Restore a backup',
+  restoreHint: 'See what changes before you decide',
+  importItem: 'Import a plan or tank',
+  importHint: 'Sent from Sirebook on another phone',
+  sendHint:
+    'To hand one plan or tank to a technician, choose “Send to another phone” under a plan’s Share button or in a tank’s menu.',
+  sendPlanHint: 'A file to import in Sirebook',
+  send: 'Send to another phone',
+  importPlan: 'Import a plan',
+  importTank: 'Import a tank',
+  previewTitle: 'Review changes',
+  sourceTime: {
+    import: 'Saved {{date}} · {{time}}',
+    undo: 'Applied {{date}} · {{time}}',
+    redo: 'Undone {{date}} · {{time}}',
+  },
+  effects: {
+    all: 'Restoring makes this phone match the backup, with the changes below. You can undo it afterwards.',
+    plan: 'Only this plan changes. You can undo it afterwards.',
+    tank: 'Only this tank changes. Straws used on either phone are all subtracted. You can undo it afterwards.',
+    undo: 'This takes back what the file changed. Your other work since then stays.',
+    redo: 'This brings back what you undid. Your other work since then stays.',
+  },
+  actions: {
+    import: {
+      all: 'Restore backup',
+      plan: 'Import plan',
+      tank: 'Import tank',
+    },
+    undo: {
+      all: 'Undo restore',
+      plan: 'Undo plan import',
+      tank: 'Undo tank import',
+    },
+    redo: {
+      all: 'Redo restore',
+      plan: 'Redo plan import',
+      tank: 'Redo tank import',
+    },
+  },
+  applied: {
+    all: 'Backup restored',
+    plan: 'Plan imported: {{name}}',
+    tank: 'Tank imported: {{name}}',
+  },
+  undone: 'Changes undone',
+  replacesUndo:
+    'Only the latest restore or import can be undone. After this one, the previous one is final.',
+  laterChanges: {
+    title: 'Replace newer changes?',
+    all: 'This phone has changes made after this backup. Restoring replaces them.',
+    plan: 'The plan on this phone was changed later than the one in the file. Importing replaces it.',
+    undo: 'You have changed some of these since. Those changes are replaced too.',
+    confirm: 'Replace',
+  },
+  otherTanks:
+    'Straws were moved to or from a tank that is not in this file: {{names}}. Import that tank too to keep its count right.',
+  recount: {
+    title: 'Recount needed',
+    message:
+      'The records for these canes do not add up to a sure count. Enter how many straws are really there.',
+    placeholder: 'Straws counted',
+    local: 'This phone: {{straws}}',
+    file: 'File: {{straws}}',
+    combined: 'Calculated: {{straws}}',
+    missing: 'Enter a count for each cane that needs a recount.',
+  },
+  groups: {
+    tanks: 'Tanks',
+    plans: 'Plans',
+    protocols: 'Your protocols',
+    favorites: 'Favorites',
+    searches: 'Saved searches',
+    settings: 'Settings',
+    plan: 'Plan',
+    schedule: 'Schedule',
+    sires: 'Sires',
+    tank: 'Tank',
+    straws: 'Straws',
+    fills: 'Nitrogen fills',
+  },
+  settingNames: {
+    lang: 'Language',
+    theme: 'Theme',
+    units: 'Units',
+    notifyNews: 'News notifications',
+    notifyData: 'Catalog notifications',
+    chosenRepId: 'Your rep',
+  },
+  changeTypes: {
+    added: 'New',
+    changed: 'Changes',
+    removed: 'Removed',
+  },
+  changeCount_one: '{{count, number}} change',
+  changeCount_other: '{{count, number}} changes',
+  showMore_one: 'Show {{count, number}} more',
+  showMore_other: 'Show {{count, number}} more',
+  before: 'Before: {{text}}',
+  canisterCount_one: '{{count, number}} canister',
+  canisterCount_other: '{{count, number}} canisters',
+  refillInterval_one: 'refill every {{count, number}} week',
+  refillInterval_other: 'refill every {{count, number}} weeks',
+  entryCount_zero: 'No entries',
+  entryCount_one: '{{count, number}} entry',
+  entryCount_other: '{{count, number}} entries',
+  noChanges: {
+    title: 'Nothing to change',
+    file: 'This phone already has everything in this file.',
+    undo: 'What that file changed is no longer on this phone.',
+  },
+  unchanged: 'Nothing on this phone was changed.',
+  chooseAnother: 'Choose another file',
+  problems: {
+    empty: {
+      title: 'This file is empty',
+      message: 'It may not have downloaded yet. Download it again.',
+    },
+    truncated: {
+      title: 'This file is incomplete',
+      message: 'Part of it is missing or cut off. Download it again, or ask for a new copy.',
+    },
+    foreign: {
+      title: 'This is not a Sirebook file',
+      message: 'Choose a backup, plan or tank saved by Sirebook. Its name ends in “.json”.',
+    },
+    newerFormat: {
+      title: 'This file needs a newer Sirebook',
+      message: 'It was saved by a later version. Update the app and try again.',
+    },
+    oversized: {
+      title: 'This file is too large',
+      message: 'It is over 20 MB, and Sirebook never saves a file that large.',
+    },
+    damaged: {
+      title: 'This file is damaged',
+      message:
+        'Its contents were altered after Sirebook saved it. Use the original file or another copy.',
+    },
+    unreadable: {
+      title: 'This file could not be read',
+      message: 'Check that it is a Sirebook file, save it to this phone and choose it again.',
+    },
+  },
+} as const;

@@ -1,0 +1,71 @@
+import type { UserDataDiff } from '@/src/domain/backup/diff';
+import type { ImportPreview } from '@/src/domain/backup/preview';
+import { COLLECTIONS, getRecordKey } from '@/src/domain/backup/userData';
+import type { PlanText } from '@/src/i18n/planText';
+
+import { ITEM_LISTERS, type PreviewItem } from './previewItems';
+import { joinDetails } from '../../tanks/descriptions';
+
+export interface ItemChange extends PreviewItem {
+  type: 'removed' | 'changed' | 'added';
+  /** The title and detail that the change replaces; '' where they stay the same. */
+  earlierText: string;
+}
+
+export interface ChangeGroup {
+  title: string;
+  /** Removals come first. */
+  changes: ItemChange[];
+}
+
+/** Returns the keys of changed records, and of the plans and tanks whose contents differ. */
+function collectChangedKeys({ added, removed, changedTo }: UserDataDiff): Set<string> {
+  const keys = new Set<string>();
+  for (const name of COLLECTIONS) {
+    for (const record of changedTo[name]) keys.add(getRecordKey(record));
+    for (const record of [...added[name], ...removed[name], ...changedTo[name]]) {
+      if ('tankId' in record) keys.add(record.tankId);
+      else if ('planId' in record) keys.add(record.planId);
+    }
+  }
+  return keys;
+}
+
+function compareItems(
+  earlierItems: PreviewItem[],
+  items: PreviewItem[],
+  changedKeys: Set<string>,
+): ItemChange[] {
+  const earlierItemsByKey = new Map(earlierItems.map((item) => [item.key, item]));
+  const keys = new Set(items.map((item) => item.key));
+  const removals = earlierItems
+    .filter((item) => !keys.has(item.key))
+    .map((item): ItemChange => ({ ...item, type: 'removed', earlierText: '' }));
+  const otherChanges = items.flatMap((item): ItemChange[] => {
+    const earlierItem = earlierItemsByKey.get(item.key);
+    if (!earlierItem) return [{ ...item, type: 'added', earlierText: '' }];
+    const earlierText = joinDetails([
+      earlierItem.title !== item.title && earlierItem.title,
+      earlierItem.detail !== item.detail && earlierItem.detail,
+    ]);
+    const isChanged =
+      changedKeys.has(item.key) || earlierText || item.detail !== earlierItem.detail;
+    return isChanged ? [{ ...item, type: 'changed', earlierText }] : [];
+  });
+  return [...removals, ...otherChanges];
+}
+
+/** Describes what a preview changes. Lines that await a recount are left out. */
+export function listChangeGroups(preview: ImportPreview, text: PlanText): ChangeGroup[] {
+  const { scope, local, target, diff, recountRequests } = preview;
+  const changedKeys = collectChangedKeys(diff);
+  const recountLineIds = new Set(recountRequests.map(({ line }) => line.id));
+  return ITEM_LISTERS[scope.kind]
+    .map(({ group, listItems }) => ({
+      title: text.t(`backup.groups.${group}`),
+      changes: compareItems(listItems(local, text), listItems(target, text), changedKeys).filter(
+        (change) => !recountLineIds.has(change.key),
+      ),
+    }))
+    .filter((group) => group.changes.length > 0);
+}

@@ -1,0 +1,360 @@
+import { randomUUID } from 'node:crypto';
+
+import { isEmptyDiff } from '@/src/domain/backup/diff';
+import { listOtherTankNames } from '@/src/domain/backup/preview';
+import { buildLine, buildTankSettings, storeFill, storeTank } from '@/tests/factories/tanks';
+import { storeEveryKindOfData } from '@/tests/factories/userData';
+import { advanceClock, openPhone } from '@/tests/support/phone';
+
+import { readFills, saveFill, saveTank } from '../tanks/tanks';
+
+/** Gives two phones the same tank, which has one line of 10 straws. */
+async function shareTank() {
+  const owner = await openPhone();
+  const technician = await openPhone();
+  const { tankId, lineIds } = await storeTank(owner.database, {}, [{ straws: 10 }]);
+  const scope = { kind: 'tank', id: tankId } as const;
+  await technician.importFile(await owner.exportFile(scope));
+  const exportTank = () => technician.exportFile(scope);
+  const listRecounts = async () =>
+    (await owner.previewFile(await exportTank())).recountRequests.map(
+      ({ combinedCount }) => combinedCount,
+    );
+  return { owner, technician, tankId, lineId: lineIds[0]!, scope, exportTank, listRecounts };
+}
+
+describe('counts', () => {
+  test('subtracts the straws used on both phones', async () => {
+    const { owner, technician, lineId, exportTank } = await shareTank();
+    await owner.commitOperation({ type: 'use', lineId, count: 2 });
+    await technician.commitOperation({ type: 'use', lineId, count: 3 });
+
+    await owner.importFile(await exportTank());
+
+    expect((await owner.readLine(lineId)).straws).toBe(5);
+  });
+
+  test('finds nothing to change in a file imported twice', async () => {
+    const { owner, technician, lineId, exportTank } = await shareTank();
+    await technician.commitOperation({ type: 'use', lineId, count: 3 });
+    const text = await exportTank();
+    await owner.importFile(text);
+    await owner.commitOperation({ type: 'recount', lineId, count: 6 });
+
+    const preview = await owner.previewFile(text);
+
+    expect([isEmptyDiff(preview.diff), preview.recountRequests]).toEqual([true, []]);
+  });
+
+  test('counts the same undo on both phones once', async () => {
+    const { owner, technician, lineId, exportTank } = await shareTank();
+    const changeId = await technician.commitOperation({ type: 'use', lineId, count: 3 });
+    await owner.importFile(await exportTank());
+    await owner.undoOperation(changeId);
+    await technician.undoOperation(changeId);
+
+    await owner.importFile(await exportTank());
+
+    expect((await owner.readLine(lineId)).straws).toBe(10);
+  });
+
+  test('applies a use made after the other phone’s recount', async () => {
+    const { owner, technician, lineId, exportTank } = await shareTank();
+    await owner.commitOperation({ type: 'recount', lineId, count: 8 });
+    await technician.commitOperation({ type: 'use', lineId, count: 3 });
+
+    await owner.importFile(await exportTank());
+
+    expect((await owner.readLine(lineId)).straws).toBe(5);
+  });
+});
+
+describe('recounts', () => {
+  test.each([
+    {
+      title: 'a result below 0',
+      operations: [
+        ['use', 7],
+        ['use', 6],
+      ],
+      combinedCount: -3,
+    },
+    {
+      title: 'a result above 9,999',
+      operations: [
+        ['restock', 5000],
+        ['restock', 5000],
+      ],
+      combinedCount: 10_010,
+    },
+    {
+      title: 'a recount that may include the other phone’s use',
+      operations: [
+        ['use', 3],
+        ['recount', 7],
+      ],
+      combinedCount: 4,
+    },
+    {
+      title: 'a recount on both phones',
+      operations: [
+        ['recount', 8],
+        ['recount', 8],
+      ],
+      combinedCount: 6,
+    },
+    {
+      title: 'a line removed after the other phone used from it',
+      operations: [
+        ['use', 3],
+        ['remove', 0],
+      ],
+      combinedCount: -3,
+    },
+  ] as const)('asks for one on $title', async ({ operations, combinedCount }) => {
+    const { owner, technician, lineId, listRecounts } = await shareTank();
+    await technician.commitOperation({ type: operations[0][0], lineId, count: operations[0][1] });
+    await owner.commitOperation({ type: operations[1][0], lineId, count: operations[1][1] });
+
+    expect(await listRecounts()).toEqual([combinedCount]);
+  });
+
+  test('asks for one when both phones recorded a breeding of the same plan', async () => {
+    const { owner, technician, lineId, listRecounts } = await shareTank();
+    const planId = randomUUID();
+    await technician.commitOperation({ type: 'use', lineId, count: 4 }, { planId });
+    await owner.commitOperation({ type: 'use', lineId, count: 4 }, { planId });
+
+    expect(await listRecounts()).toEqual([2]);
+  });
+
+  async function overdrawLine() {
+    const context = await shareTank();
+    await context.owner.commitOperation({ type: 'use', lineId: context.lineId, count: 7 });
+    await context.technician.commitOperation({ type: 'use', lineId: context.lineId, count: 6 });
+    return context;
+  }
+
+  test('refuses the import without the count', async () => {
+    const { owner, lineId, exportTank } = await overdrawLine();
+
+    await expect(owner.importFile(await exportTank())).rejects.toThrow('counts has no value');
+    expect((await owner.readLine(lineId)).straws).toBe(3);
+  });
+
+  test('records the count in the history', async () => {
+    const { owner, lineId, exportTank } = await overdrawLine();
+
+    await owner.importFile(await exportTank(), { [lineId]: 1 });
+
+    const { lines, history } = await owner.readData();
+    expect(lines[0]!.straws).toBe(1);
+    expect(history.at(-1)).toMatchObject({ kind: 'recount', delta: 4 });
+  });
+
+  test('sends the count back without asking again', async () => {
+    const { owner, technician, lineId, scope, exportTank } = await overdrawLine();
+    await owner.importFile(await exportTank(), { [lineId]: 1 });
+
+    await technician.importFile(await owner.exportFile(scope));
+
+    expect((await technician.readLine(lineId)).straws).toBe(1);
+  });
+});
+
+describe('removed lines', () => {
+  test('removes a line that the other phone removed', async () => {
+    const { owner, technician, lineId, exportTank } = await shareTank();
+    await technician.commitOperation({ type: 'remove', lineId });
+
+    await owner.importFile(await exportTank());
+
+    expect(await owner.readLine(lineId)).toMatchObject({
+      straws: 0,
+      removedAt: expect.any(String),
+    });
+  });
+
+  test('does not bring back a removed line from an older file', async () => {
+    const { owner, lineId, exportTank } = await shareTank();
+    await owner.commitOperation({ type: 'remove', lineId });
+
+    await owner.importFile(await exportTank());
+
+    expect((await owner.readLine(lineId)).removedAt).not.toBeNull();
+  });
+
+  test('keeps a line removed on both phones at 0 without asking', async () => {
+    const { owner, technician, lineId, exportTank } = await shareTank();
+    await owner.commitOperation({ type: 'remove', lineId });
+    await technician.commitOperation({ type: 'remove', lineId });
+
+    await owner.importFile(await exportTank());
+
+    expect(await owner.readLine(lineId)).toMatchObject({
+      straws: 0,
+      removedAt: expect.any(String),
+    });
+  });
+
+  test('brings back a removed line that the other phone restocked', async () => {
+    const { owner, technician, lineId, exportTank } = await shareTank();
+    await owner.commitOperation({ type: 'remove', lineId });
+    await technician.commitOperation({ type: 'restock', lineId, count: 5 });
+
+    await owner.importFile(await exportTank());
+
+    expect(await owner.readLine(lineId)).toMatchObject({ straws: 5, removedAt: null });
+  });
+});
+
+describe('details', () => {
+  test('keeps a relocation although the other phone used straws later', async () => {
+    const { owner, technician, lineId, exportTank } = await shareTank();
+    await owner.commitOperation({
+      type: 'edit',
+      lineId,
+      contents: buildLine({ canister: 4, lotNumber: '77' }),
+    });
+    await technician.commitOperation({ type: 'use', lineId, count: 3 });
+
+    await owner.importFile(await exportTank());
+
+    expect(await owner.readLine(lineId)).toMatchObject({ canister: 4, lotNumber: '77', straws: 7 });
+  });
+
+  test('keeps the later name and covers the other phone’s highest canister', async () => {
+    const { owner, technician, tankId, exportTank } = await shareTank();
+    await saveTank(
+      owner.database,
+      tankId,
+      buildTankSettings({ name: 'Shop', canisterCount: 2 }),
+      advanceClock(),
+    );
+    await technician.commitOperation({ type: 'add', contents: buildLine({ tankId, canister: 9 }) });
+
+    await owner.importFile(await exportTank());
+
+    expect((await owner.readData()).tanks).toMatchObject([{ name: 'Shop', canisterCount: 9 }]);
+  });
+
+  test('keeps this phone’s reminder choice', async () => {
+    const { owner, technician, tankId, exportTank } = await shareTank();
+    await saveTank(
+      technician.database,
+      tankId,
+      buildTankSettings({ isReminderOn: true }),
+      advanceClock(),
+    );
+
+    await owner.importFile(await exportTank());
+
+    expect((await owner.readData()).tanks[0]!.isReminderOn).toBe(false);
+  });
+
+  test('merges nitrogen fills and their removal', async () => {
+    const { owner, technician, tankId, exportTank } = await shareTank();
+    await storeFill(technician.database, tankId, '2027-01-01');
+    await owner.importFile(await exportTank());
+    const removedAt = advanceClock();
+    await saveFill(owner.database, {
+      ...(await readFills(owner.database, tankId))[0]!,
+      updatedAt: removedAt,
+      removedAt,
+    });
+    await storeFill(technician.database, tankId, '2027-02-01');
+
+    await owner.importFile(await exportTank());
+
+    expect(await readFills(owner.database, tankId)).toMatchObject([{ filledOn: '2027-02-01' }]);
+  });
+});
+
+describe('other data', () => {
+  test('subtracts a move to a tank that this phone lacks, and names that tank', async () => {
+    const { owner, technician, lineId, exportTank } = await shareTank();
+    const { tankId } = await storeTank(technician.database, { name: 'Truck' });
+    await technician.commitOperation({
+      type: 'move',
+      lineId,
+      count: 4,
+      target: { tankId, canister: 1, cane: '' },
+    });
+    const text = await exportTank();
+
+    expect(listOtherTankNames((await owner.previewFile(text)).diff)).toEqual(['Truck']);
+    await owner.importFile(text);
+
+    expect(await owner.readData()).toMatchObject({
+      tanks: [{ name: 'Barn tank' }],
+      lines: [{ straws: 6 }],
+    });
+  });
+
+  test('leaves everything outside the tank unchanged', async () => {
+    const { technician, exportTank, tankId } = await shareTank();
+    const phone = await openPhone();
+    await storeEveryKindOfData(phone.database);
+    const originalData = await phone.readData();
+    const tankData = await technician.readData({ kind: 'tank', id: tankId });
+
+    await phone.importFile(await exportTank());
+
+    expect(await phone.readData()).toEqual({
+      ...originalData,
+      tanks: [...originalData.tanks, ...tankData.tanks],
+      lines: [...originalData.lines, ...tankData.lines],
+      history: [...originalData.history, ...tankData.history],
+    });
+  });
+
+  test('refuses a tank whose lines belong to another tank', async () => {
+    const { owner, tankId, exportTank } = await shareTank();
+    const text = (await exportTank()).replaceAll(tankId, randomUUID());
+
+    await expect(owner.previewFile(text)).rejects.toMatchObject({ problem: 'damaged' });
+  });
+});
+
+describe('undo', () => {
+  async function importUseOfThree() {
+    const context = await shareTank();
+    const changeId = await context.technician.commitOperation({
+      type: 'use',
+      lineId: context.lineId,
+      count: 3,
+    });
+    await context.owner.importFile(await context.exportTank());
+    return { ...context, changeId };
+  }
+
+  test('returns the imported straws and keeps later uses and edits', async () => {
+    const { owner, lineId } = await importUseOfThree();
+    await owner.commitOperation({ type: 'use', lineId, count: 2 });
+    await owner.commitOperation({
+      type: 'edit',
+      lineId,
+      contents: buildLine({ straws: 5, lotNumber: '77' }),
+    });
+
+    await owner.undoImport();
+
+    expect(await owner.readLine(lineId)).toMatchObject({ straws: 8, lotNumber: '77' });
+  });
+
+  test('does not return straws twice when the imported use was undone since', async () => {
+    const { owner, lineId, changeId } = await importUseOfThree();
+    await owner.undoOperation(changeId);
+
+    await owner.undoImport();
+
+    expect((await owner.readLine(lineId)).straws).toBe(10);
+  });
+
+  test('asks for a recount of a line that was recounted since', async () => {
+    const { owner, lineId } = await importUseOfThree();
+    await owner.commitOperation({ type: 'recount', lineId, count: 6 });
+
+    expect((await owner.previewUndo()).recountRequests).toMatchObject([{ combinedCount: 9 }]);
+  });
+});
