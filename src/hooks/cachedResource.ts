@@ -65,10 +65,8 @@ export function useCachedResource<Body>(
   });
 
   function getStatus(): CachedResource<Body>['status'] {
-    if (response === undefined) return 'fetching';
-    if (!isOnline) return 'failed';
-    if (isFetching) return 'fetching';
-    return isError ? 'failed' : 'succeeded';
+    if (response === undefined || isFetching) return 'fetching';
+    return isError || !isOnline ? 'failed' : 'succeeded';
   }
 
   return { body: response?.body, fetchedAt: response?.fetchedAt, status: getStatus(), refetch };
