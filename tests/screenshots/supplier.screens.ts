@@ -93,7 +93,7 @@ test('settings', async ({ app, page, t, capture, server }) => {
   await page.getByText(t('settings.notifications.noToken')).scrollIntoViewIfNeeded();
   await capture('settings-notifications-denied');
 
-  await server.stop();
+  await page.route(`${server.url}/push/register`, (route) => route.abort());
   await app.callFakes(({ push }) => push.setPermission('granted'));
   await pressButton(page, t('settings.notifications.enable'));
   await expect(page.getByText(t('settings.notifications.failed'))).toBeVisible();
