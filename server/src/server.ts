@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import type { ServerConfig } from './config';
 import { createDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
+import { closeUnusedConnectionsOnShutdown } from './http/connections';
 import { createGorushSender } from './push/gorushSender';
 import { type PushQueue, startPushQueue } from './push/queue';
 import { registerRoutes } from './routes';
@@ -25,10 +26,7 @@ export async function startServer(config: ServerConfig): Promise<RunningServer> 
     trustProxy: config.trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
   });
-  // `close` ends only the keep-alive connections that are idle at that moment.
-  app.addHook('onResponse', async () => {
-    if (!app.server.listening) app.server.closeIdleConnections();
-  });
+  closeUnusedConnectionsOnShutdown(app);
   const database = createDatabase(config.databaseUrl, app.log);
   let pushQueue: PushQueue | undefined;
 

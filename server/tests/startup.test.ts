@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { Agent, request } from 'node:http';
+import { connect } from 'node:net';
 
 import { buildCatalogDraft, buildRegistration } from '@/tests/support/server/factories';
 import { createTestDatabase, startTestServer } from '@/tests/support/server/testServer';
@@ -49,4 +50,15 @@ test('stop lets a request in progress finish, then closes its keep-alive connect
 
   expect(response.statusCode).toBe(204);
   await stopping;
+});
+
+test('stop closes a connection that never sent a request', async () => {
+  const server = await startTestServer();
+  const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+  await once(socket, 'connect');
+  await server.getJson('/health');
+
+  await Promise.all([server.stop(), once(socket, 'close')]);
+
+  expect(socket.destroyed).toBe(true);
 });
