@@ -3,6 +3,7 @@ import { useVersionCheck } from '@/src/hooks/catalogVersion';
 import { usePictureTasks } from './bulls/usePictureTasks';
 import { usePushTasks } from './more/usePushTasks';
 import { usePlannerTasks } from './planner/usePlannerTasks';
+import { useRestoreRequest } from './recovery/useRestoreRequest';
 import { useTankTasks } from './tanks/useTankTasks';
 
 /** Runs the work that belongs to no screen. It mounts once navigation is ready. */
@@ -12,5 +13,6 @@ export function BackgroundTasks(): null {
   usePlannerTasks();
   useTankTasks();
   usePushTasks();
+  useRestoreRequest();
   return null;
 }

@@ -7,12 +7,14 @@ import { BACKUP_ROUTES } from '../more/backup/routes';
 import { GESTATION_ROUTES } from '../more/gestation/routes';
 import { MORE_ROUTES } from '../more/routes';
 import { SAVED_SEARCH_ROUTES } from '../more/searches/routes';
+import { BREEDING_ROUTES } from '../planner/breeding/routes';
 import { PLANNER_ROUTES } from '../planner/routes';
 import { TANK_ROUTES } from '../tanks/routes';
 
 const ROUTES: RouteTable = {
   ...BULL_ROUTES,
   ...PLANNER_ROUTES,
+  ...BREEDING_ROUTES,
   ...TANK_ROUTES,
   ...MORE_ROUTES,
   ...SAVED_SEARCH_ROUTES,

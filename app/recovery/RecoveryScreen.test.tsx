@@ -3,6 +3,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { closeDatabases, type Databases } from '@/src/db/openDatabases';
+import { en } from '@/src/i18n/en';
 import { DISK_FULL_ERROR } from '@/tests/support/failingDatabase';
 import { pressButton, renderApp } from '@/tests/support/renderApp';
 
@@ -57,6 +58,14 @@ it('keeps a corrupt user.db when the user starts with no data', async () => {
   await screen.findByText('Cedar Rim Landmark');
   const archiveName = readdirSync(directory).find((name) => /^user-\d+\.db$/.test(name));
   expect(readFileSync(path.join(directory, archiveName!)).equals(corruptBytes)).toBe(true);
+});
+
+it('opens the backup screen when the user chooses to restore', async () => {
+  await renderApp({ prepare: corruptFile('user.db', 0) });
+
+  await pressButton('Restore from a backup');
+
+  expect(await screen.findByRole('heading', { name: en.backup.title })).toBeOnTheScreen();
 });
 
 it('asks for an app update when user.db has a newer schema', async () => {

@@ -3,7 +3,6 @@ import type { ImportRequest } from '@/src/hooks/backup';
 import { BackupScreen } from './BackupScreen';
 import { ImportScreen } from './ImportScreen';
 import type { RouteTable } from '../../navigation/types';
-import { BREEDING_ROUTES } from '../../planner/breeding/routes';
 
 declare module '../../navigation/types' {
   interface RouteParams {
@@ -13,7 +12,6 @@ declare module '../../navigation/types' {
 }
 
 export const BACKUP_ROUTES: RouteTable = {
-  ...BREEDING_ROUTES,
   Backup: { component: BackupScreen },
   Import: { component: ImportScreen, hidesTabBar: true },
 };
