@@ -1,5 +1,5 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,8 +29,8 @@ export function FilterForm({ catalog, draft, breedCounts }: FilterFormProps): Re
   const contentRef = useRef<View>(null);
   const addedTraitKeyRef = useRef<string | null>(null);
 
-  const bulls = applyBreeds(catalog.bulls, filter.breeds);
-  const traitDefs = getTraitsOfBulls(catalog.traitDefs, bulls);
+  const bulls = useMemo(() => applyBreeds(catalog.bulls, filter.breeds), [catalog, filter.breeds]);
+  const traitDefs = useMemo(() => getTraitsOfBulls(catalog.traitDefs, bulls), [catalog, bulls]);
 
   // At the top of the sheet, an editor stays clear of the keyboard.
   const scrollToEditor = (editor: View | null): void => {

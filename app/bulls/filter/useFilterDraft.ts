@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { Breed } from '@/contract/breeds';
 import type { TraitDef } from '@/contract/catalog';
+import type { UnitSystem } from '@/contract/units';
 import type { BullFilter } from '@/src/domain/bullFilter';
 import type { InstalledCatalog } from '@/src/domain/catalog';
 import {
@@ -16,12 +17,10 @@ import { getDisplayUnit } from '@/src/domain/traits';
 import { useFormatter } from '@/src/hooks/formatter';
 import { useSettings } from '@/src/hooks/settings';
 
-interface TraitInput {
+export interface OpenTrait extends ParsedRangeInput {
   traitDef: TraitDef;
   input: RangeInput;
 }
-
-export type OpenTrait = TraitInput & ParsedRangeInput;
 
 export interface FilterDraft {
   /** Omits the open traits that have no limit, and the bounds that have an error. */
@@ -35,27 +34,27 @@ export interface FilterDraft {
   clearDraft: () => void;
 }
 
+function createOpenTrait(traitDef: TraitDef, input: RangeInput, units: UnitSystem): OpenTrait {
+  return { traitDef, input, ...parseRangeInput(input, getDisplayUnit(traitDef, units)) };
+}
+
 /** Holds the filter sheet's edits, starting from `appliedFilter`, until they are applied. */
 export function useFilterDraft(catalog: InstalledCatalog, appliedFilter: BullFilter): FilterDraft {
   const { units } = useSettings();
   const { formatNumber } = useFormatter();
   const [breeds, setBreeds] = useState(appliedFilter.breeds);
   const [isOnHandOnly, setIsOnHandOnly] = useState(appliedFilter.isOnHandOnly);
-  const [traitInputs, setTraitInputs] = useState<TraitInput[]>(() => {
+  // An edit replaces one element, so the other traits' histograms are not rebuilt.
+  const [openTraits, setOpenTraits] = useState(() => {
     const decimalSeparator = formatNumber(0.5, { maxDecimals: 1 }).charAt(1);
     return appliedFilter.ranges.flatMap((range) => {
       const traitDef = catalog.traitDefsByKey.get(range.traitKey);
       if (!traitDef) return [];
       const input = createRangeInput(range, getDisplayUnit(traitDef, units), decimalSeparator);
-      return [{ traitDef, input }];
+      return [createOpenTrait(traitDef, input, units)];
     });
   });
 
-  const openTraits = traitInputs.map(({ traitDef, input }) => ({
-    traitDef,
-    input,
-    ...parseRangeInput(input, getDisplayUnit(traitDef, units)),
-  }));
   const ranges = openTraits.map(({ range }) => range).filter(hasLimit);
 
   return {
@@ -64,19 +63,24 @@ export function useFilterDraft(catalog: InstalledCatalog, appliedFilter: BullFil
     setBreeds,
     setIsOnHandOnly,
     addTrait: (traitDef) =>
-      setTraitInputs([...traitInputs, { traitDef, input: createEmptyRangeInput(traitDef.key) }]),
+      setOpenTraits((traits) => [
+        ...traits,
+        createOpenTrait(traitDef, createEmptyRangeInput(traitDef.key), units),
+      ]),
     updateTrait: (input) =>
-      setTraitInputs((entries) =>
-        entries.map((entry) =>
-          entry.traitDef.key === input.traitKey ? { ...entry, input } : entry,
+      setOpenTraits((traits) =>
+        traits.map((trait) =>
+          trait.traitDef.key === input.traitKey
+            ? createOpenTrait(trait.traitDef, input, units)
+            : trait,
         ),
       ),
     removeTrait: (traitKey) =>
-      setTraitInputs((entries) => entries.filter(({ traitDef }) => traitDef.key !== traitKey)),
+      setOpenTraits((traits) => traits.filter(({ traitDef }) => traitDef.key !== traitKey)),
     clearDraft: () => {
       setBreeds([]);
       setIsOnHandOnly(false);
-      setTraitInputs([]);
+      setOpenTraits([]);
     },
   };
 }

@@ -54,7 +54,7 @@ export function SwipeActions({ actions, children }: SwipeActionsProps): ReactEle
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
     >
-      {children(isOpen)}
+      <View aria-hidden={isOpen}>{children(isOpen)}</View>
     </Swipeable>
   );
 }
