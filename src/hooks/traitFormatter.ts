@@ -10,7 +10,7 @@ import { useSettings } from './settings';
 // Any other unit is a symbol that reads the same in every language.
 const TRANSLATED_UNITS = ['lb/day', 'kg/day', 'in', 'sq in', 'Mcal/month'] as const;
 
-interface TraitFormatter {
+export interface TraitFormatter {
   getLabel(traitDef: TraitDef): string;
   /** `lb` or `kg`, by the units setting. Empty for a trait without a unit. */
   getUnit(traitDef: TraitDef): string;

@@ -40,7 +40,6 @@ export function NoMatches({ catalog }: { catalog: InstalledCatalog }): ReactElem
   const count = suggestion.remainingMatchCount;
   return (
     <EmptyState
-      icon="filter-off-outline"
       title={t('bulls.noMatches.title')}
       message={t('filters.noMatches.message', { criterion: describeFilter(suggestion.criterion) })}
     >
