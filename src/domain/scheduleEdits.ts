@@ -54,7 +54,7 @@ export function shiftWholeSchedule(schedule: Schedule, breedingAt: string): Sche
 /** The steps that a new `breedingAt` would move although `savedSchedule` has them before `now`. */
 export function listMovablePastSteps(
   schedule: Schedule,
-  savedSchedule: Schedule,
+  savedSchedule: Schedule | null,
   now: Date,
 ): PlanStep[] {
   return schedule.steps.filter(
@@ -62,7 +62,7 @@ export function listMovablePastSteps(
       !step.isEdited &&
       !isBreedingStep(schedule, step) &&
       parseLocalTime(step.at) <= now &&
-      savedSchedule.steps.some((saved) => saved.id === step.id && saved.at === step.at),
+      savedSchedule?.steps.some((saved) => saved.id === step.id && saved.at === step.at),
   );
 }
 

@@ -59,9 +59,11 @@ export function createPlanText(t: TFunction, formatter: Formatter): PlanText {
     const start = addHours(parseLocalTime(referenceStep.at), window.minHours);
     const end = addHours(parseLocalTime(referenceStep.at), window.maxHours);
     const isOnStepDate = isSameDay(start, end) && isSameDay(start, parseLocalTime(step.at));
+    const formatWithDate = (date: Date): string =>
+      `${formatter.formatMonthDay(date)}, ${formatter.formatTime(date)}`;
     return {
-      start: isOnStepDate ? formatter.formatTime(start) : formatter.formatDateTime(start),
-      end: isSameDay(start, end) ? formatter.formatTime(end) : formatter.formatDateTime(end),
+      start: isOnStepDate ? formatter.formatTime(start) : formatWithDate(start),
+      end: isSameDay(start, end) ? formatter.formatTime(end) : formatWithDate(end),
     };
   }
 

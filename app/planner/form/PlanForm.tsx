@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { AppText } from '@/components/AppText';
@@ -10,6 +11,7 @@ import { OptionPicker } from '@/components/OptionPicker';
 import { PillButton } from '@/components/PillButton';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { Section } from '@/components/Section';
+import { SPACE } from '@/constants/theme';
 import { MAX_HEAD_COUNT, MIN_HEAD_COUNT } from '@/src/domain/plan';
 import { ANIMAL_GROUPS, MAX_NAME_LENGTH, nameSchema } from '@/src/domain/protocol';
 import { createWholeNumberSchema } from '@/src/domain/wholeNumber';
@@ -65,6 +67,8 @@ export function PlanForm(origin: PlanFormOrigin): ReactElement {
   const newTitle = t(sourcePlan ? 'planner.form.copyTitle' : 'planner.newPlan');
   return (
     <ScreenFrame
+      // Remounting returns to the top when the fields replace the scrolled protocol list.
+      key={schedule ? 'fields' : 'protocols'}
       title={savedPlan ? t('planner.form.editTitle') : newTitle}
       footer={
         schedule && (
@@ -93,23 +97,27 @@ export function PlanForm(origin: PlanFormOrigin): ReactElement {
             protocol={schedule.protocol}
             onSelect={draft.chooseProtocol}
           />
-          <FormTextField
-            control={control}
-            name="name"
-            label={t('planner.form.name')}
-            placeholder={t('planner.form.namePlaceholder')}
-            errorMessage={t('planner.form.nameError', { max: MAX_NAME_LENGTH })}
-            maxLength={MAX_NAME_LENGTH}
-          />
-          <FormTextField
-            control={control}
-            name="headCount"
-            label={t('planner.form.headCount')}
-            errorMessage={t('planner.form.headCountError', {
-              max: formatter.formatNumber(MAX_HEAD_COUNT),
-            })}
-            keyboardType="number-pad"
-          />
+          <View style={styles.details}>
+            <FormTextField
+              control={control}
+              name="name"
+              label={t('planner.form.name')}
+              placeholder={t('planner.form.namePlaceholder')}
+              errorMessage={t('planner.form.nameError', { max: MAX_NAME_LENGTH })}
+              maxLength={MAX_NAME_LENGTH}
+              style={styles.name}
+            />
+            <FormTextField
+              control={control}
+              name="headCount"
+              label={t('planner.form.headCount')}
+              errorMessage={t('planner.form.headCountError', {
+                max: formatter.formatNumber(MAX_HEAD_COUNT),
+              })}
+              keyboardType="number-pad"
+              style={styles.headCount}
+            />
+          </View>
           <BreedingFields
             schedule={schedule}
             savedSchedule={savedPlan}
@@ -133,3 +141,9 @@ export function PlanForm(origin: PlanFormOrigin): ReactElement {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, rowGap: SPACE.lg },
+  name: { flexGrow: 4, flexBasis: 200 },
+  headCount: { flexGrow: 1, flexBasis: 100 },
+});

@@ -61,6 +61,7 @@ export function StepEditor(props: StepEditorProps): ReactElement {
     <>
       <StepSheet
         schedule={schedule}
+        savedSchedule={savedSchedule}
         step={step}
         orderError={orderError}
         onSave={handleSave}

@@ -12,7 +12,7 @@ import { checkStepTiming, isNightStep } from '@/src/domain/scheduleChecks';
 import { usePlanText } from '@/src/hooks/planText';
 import { createThemedStyles } from '@/src/hooks/theme';
 
-const DAY_COLUMN_WIDTH = 58;
+const DAY_COLUMN_WIDTH = 62;
 const MAX_DAY_FONT_SCALE = 1.3;
 const DOT_SIZE = 14;
 

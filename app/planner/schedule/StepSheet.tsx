@@ -13,16 +13,22 @@ import { PillButton } from '@/components/PillButton';
 import { SPACE } from '@/constants/theme';
 import { localDateTimeSchema } from '@/src/domain/localTime';
 import { isBreedingStep, type PlanStep, type Schedule } from '@/src/domain/plan';
-import { listEditableActions } from '@/src/domain/scheduleEdits';
+import {
+  listEditableActions,
+  listMovablePastSteps,
+  moveBreedingAt,
+} from '@/src/domain/scheduleEdits';
 import {
   MAX_CUSTOM_ACTION_LENGTH,
   MAX_STEP_NOTE_LENGTH,
   type StepAction,
   stepContentSchema,
 } from '@/src/domain/stepActions';
+import { useCurrentTime } from '@/src/hooks/currentTime';
 import { usePlanText } from '@/src/hooks/planText';
 
 import { DateTimeFields } from './DateTimeFields';
+import { PastStepNotice } from './PastStepNotice';
 
 const stepFormSchema = stepContentSchema
   .extend({ at: localDateTimeSchema })
@@ -32,6 +38,7 @@ const stepFormSchema = stepContentSchema
 
 interface StepSheetProps {
   schedule: Schedule;
+  savedSchedule: Schedule | null;
   /** A step of `schedule`, or a blank one to add. */
   step: PlanStep;
   /** Why the last attempt to save or reset was refused. */
@@ -43,7 +50,7 @@ interface StepSheetProps {
 }
 
 export function StepSheet(props: StepSheetProps): ReactElement {
-  const { schedule, step, orderError, onSave, onReset, onRemove, onClose } = props;
+  const { schedule, savedSchedule, step, orderError, onSave, onReset, onRemove, onClose } = props;
   const { t, describeStep } = usePlanText();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(stepFormSchema),
@@ -62,6 +69,9 @@ export function StepSheet(props: StepSheetProps): ReactElement {
   }).field;
   const isNew = !schedule.steps.some(({ id }) => id === step.id);
   const isBreeding = isBreedingStep(schedule, step);
+  // Saving asks about the steps that are past already, so the notice covers only the others.
+  const now = useCurrentTime();
+  const pastStepIds = listMovablePastSteps(schedule, savedSchedule, now).map(({ id }) => id);
 
   return (
     <AppSheet
@@ -93,6 +103,13 @@ export function StepSheet(props: StepSheetProps): ReactElement {
         error={orderError}
         onChange={(at) => atField.onChange(at)}
       />
+      {isBreeding && atField.value !== step.at && (
+        <PastStepNotice
+          isError
+          schedule={moveBreedingAt(schedule, atField.value, pastStepIds)}
+          onChangeBreedingAt={atField.onChange}
+        />
+      )}
       <ActionChips
         options={listEditableActions(schedule, step)}
         actions={actionsField.value}

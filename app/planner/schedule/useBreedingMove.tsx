@@ -22,9 +22,7 @@ export function useBreedingMove(savedSchedule: Schedule | null): BreedingMove {
 
   async function moveBreeding(schedule: Schedule, breedingAt: string): Promise<Schedule | null> {
     if (breedingAt === schedule.breedingAt) return schedule;
-    const pastSteps = savedSchedule
-      ? listMovablePastSteps(schedule, savedSchedule, new Date())
-      : [];
+    const pastSteps = listMovablePastSteps(schedule, savedSchedule, new Date());
     if (pastSteps.length === 0) return moveBreedingAt(schedule, breedingAt);
 
     const doneStepIds = await new Promise<string[] | null>((resolve) =>

@@ -150,10 +150,10 @@ export const planner = {
     days: '{{days}} days',
     aiValid: '{{elapsed}} after {{reference}} · breed {{start}} to {{end}}',
     aiInvalid:
-      'Outside the AI window: {{elapsed}} after {{reference}}. The protocol calls for {{minHours}} to {{maxHours}} h ({{start}} to {{end}}).',
-    secondPgfValid: '{{elapsed}} after the first PGF · give {{start}} to {{end}}',
+      'Outside the AI window: {{elapsed}} after {{reference}}. The protocol calls for {{minHours}} to {{maxHours}} h:\n{{start}} to {{end}}',
+    secondPgfValid: '{{elapsed}} after PGF · give {{start}} to {{end}}',
     secondPgfInvalid:
-      '{{elapsed}} after the first PGF. The protocol calls for {{minHours}} to {{maxHours}} h ({{start}} to {{end}}).',
+      '{{elapsed}} after the first PGF. The protocol calls for {{minHours}} to {{maxHours}} h:\n{{start}} to {{end}}',
     treatmentInvalid: '{{elapsed}} after “{{reference}}”. The protocol calls for {{expected}}.',
     missingReference: 'The PGF that this step is timed from does not come before it.',
     confirmTitle: 'Save outside the protocol?',

@@ -54,7 +54,7 @@ export const planner: Translation<typeof english> = {
     name: 'Nombre del proyecto',
     namePlaceholder: 'Potrero norte',
     nameError: 'Escriba un nombre de hasta {{max}} caracteres.',
-    headCount: 'Número de cabezas',
+    headCount: 'Cabezas',
     headCountError: 'Escriba un número entero de 1 a {{max}}.',
     timedAi: {
       date: 'Fecha de la IATF',
@@ -153,10 +153,10 @@ export const planner: Translation<typeof english> = {
     days: '{{days}} días',
     aiValid: '{{elapsed}} después de {{reference}} · insemine de {{start}} a {{end}}',
     aiInvalid:
-      'Fuera de la ventana de IATF: {{elapsed}} después de {{reference}}. El protocolo indica de {{minHours}} a {{maxHours}} h ({{start}} a {{end}}).',
+      'Fuera de la ventana de IATF: {{elapsed}} después de {{reference}}. El protocolo indica de {{minHours}} a {{maxHours}} h:\n{{start}} a {{end}}',
     secondPgfValid: '{{elapsed}} después de la primera PGF · aplique de {{start}} a {{end}}',
     secondPgfInvalid:
-      '{{elapsed}} después de la primera PGF. El protocolo indica de {{minHours}} a {{maxHours}} h ({{start}} a {{end}}).',
+      '{{elapsed}} después de la primera PGF. El protocolo indica de {{minHours}} a {{maxHours}} h:\n{{start}} a {{end}}',
     treatmentInvalid: '{{elapsed}} después de «{{reference}}». El protocolo indica {{expected}}.',
     missingReference: 'Falta antes de este paso la PGF desde la que se cuenta su hora.',
     confirmTitle: '¿Guardar fuera del protocolo?',

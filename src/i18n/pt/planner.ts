@@ -54,7 +54,7 @@ export const planner: Translation<typeof english> = {
     name: 'Nome do projeto',
     namePlaceholder: 'Pasto norte',
     nameError: 'Digite um nome de até {{max}} caracteres.',
-    headCount: 'Número de cabeças',
+    headCount: 'Cabeças',
     headCountError: 'Digite um número inteiro de 1 a {{max}}.',
     timedAi: {
       date: 'Data da IATF',
@@ -153,10 +153,10 @@ export const planner: Translation<typeof english> = {
     days: '{{days}} dias',
     aiValid: '{{elapsed}} após {{reference}} · insemine de {{start}} a {{end}}',
     aiInvalid:
-      'Fora da janela da IATF: {{elapsed}} após {{reference}}. O protocolo indica de {{minHours}} a {{maxHours}} h ({{start}} a {{end}}).',
+      'Fora da janela da IATF: {{elapsed}} após {{reference}}. O protocolo indica de {{minHours}} a {{maxHours}} h:\n{{start}} a {{end}}',
     secondPgfValid: '{{elapsed}} após a primeira PGF · aplique de {{start}} a {{end}}',
     secondPgfInvalid:
-      '{{elapsed}} após a primeira PGF. O protocolo indica de {{minHours}} a {{maxHours}} h ({{start}} a {{end}}).',
+      '{{elapsed}} após a primeira PGF. O protocolo indica de {{minHours}} a {{maxHours}} h:\n{{start}} a {{end}}',
     treatmentInvalid: '{{elapsed}} após “{{reference}}”. O protocolo indica {{expected}}.',
     missingReference: 'Falta, antes desta etapa, a PGF a partir da qual o horário é contado.',
     confirmTitle: 'Salvar fora do protocolo?',
