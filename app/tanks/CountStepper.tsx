@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { AppTextInput } from '@/components/AppTextInput';
@@ -11,6 +11,8 @@ import { playHaptic } from '@/src/hooks/haptics';
 import { createThemedStyles } from '@/src/hooks/theme';
 
 const MAX_TEXT_LENGTH = 6;
+/** With less room than this, in units of the text size, the controls wrap below the label. */
+const MIN_LABEL_WIDTH = 116;
 
 interface CountStepperProps {
   label: string;
@@ -30,6 +32,7 @@ export function CountStepper(props: CountStepperProps): ReactElement {
   const { label, value, range, hint, error, isLarge = false, onChange } = props;
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const message = error ?? hint;
 
   const renderButton = (step: 1 | -1): ReactElement => (
@@ -51,24 +54,29 @@ export function CountStepper(props: CountStepperProps): ReactElement {
     <View style={styles.field}>
       <View style={[styles.row, isLarge && styles.largeRow]}>
         {!isLarge && (
-          <AppText variant="bodyMedium" style={styles.label}>
+          <AppText
+            variant="bodyMedium"
+            style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
+          >
             {label}
           </AppText>
         )}
-        {renderButton(-1)}
-        <View style={[styles.inputFrame, isLarge && styles.largeInputFrame]}>
-          <AppTextInput
-            aria-label={label}
-            value={value}
-            onChangeText={onChange}
-            keyboardType="number-pad"
-            selectTextOnFocus
-            maxLength={MAX_TEXT_LENGTH}
-            maxFontSizeMultiplier={1.1}
-            style={[styles.input, isLarge && styles.largeInput, !!error && styles.invalidInput]}
-          />
+        <View style={styles.controls}>
+          {renderButton(-1)}
+          <View style={[styles.inputFrame, isLarge && styles.largeInputFrame]}>
+            <AppTextInput
+              aria-label={label}
+              value={value}
+              onChangeText={onChange}
+              keyboardType="number-pad"
+              selectTextOnFocus
+              maxLength={MAX_TEXT_LENGTH}
+              maxFontSizeMultiplier={1.1}
+              style={[styles.input, isLarge && styles.largeInput, !!error && styles.invalidInput]}
+            />
+          </View>
+          {renderButton(1)}
         </View>
-        {renderButton(1)}
       </View>
       {message ? (
         <AppText
@@ -86,9 +94,10 @@ export function CountStepper(props: CountStepperProps): ReactElement {
 
 const useStyles = createThemedStyles((palette) => ({
   field: { gap: SPACE.sm },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  controls: { flexDirection: 'row', alignItems: 'center' },
   largeRow: { justifyContent: 'center', paddingTop: SPACE.md },
-  label: { flex: 1, paddingRight: SPACE.sm },
+  label: { flexGrow: 1, flexShrink: 1, paddingRight: SPACE.sm },
   button: {
     borderRadius: CORNER_RADIUS.full,
     borderWidth: 1,

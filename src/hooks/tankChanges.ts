@@ -68,12 +68,11 @@ export function useUndoChange(): Mutation<string> {
 interface ChangeRequest {
   operation: InventoryOperation;
   note: string;
-  /** Shown with an Undo button once the change is saved. */
   successMessage: string;
 }
 
 /** Applies at most one change per mounted form, so a double tap counts once. */
-export function useApplyChange(): Mutation<ChangeRequest, boolean> {
+export function useApplyChange(): Mutation<ChangeRequest> {
   const { t } = useTranslation();
   const [changeId] = useState(() => randomUUID());
   const undo = useUndoChange();
@@ -85,8 +84,9 @@ export function useApplyChange(): Mutation<ChangeRequest, boolean> {
         { changeId, occurredAt, note: note.trim(), planId: null },
         operation,
       ),
-    (isUndoable, { successMessage }) =>
-      showNotice(successMessage, isUndoable ? undoAction : undefined),
+    // An undo reverses history entries, which leave out an edit's bull, lot number and sexed mark.
+    (_result, { operation, successMessage }) =>
+      showNotice(successMessage, operation.type === 'edit' ? undefined : undoAction),
   );
 }
 

@@ -10,6 +10,7 @@ import { buildHistoryRows, buildInventoryRows } from '@/src/i18n/tankExport';
 
 import { useCatalog } from './catalog';
 import { useDatabases } from './databases';
+import { showNotice } from './notices';
 import { useShareTextFile } from './sharing';
 
 export interface TankExport {
@@ -34,6 +35,7 @@ export function useExportTanks(): UseMutationResult<void, Error, TankExport> {
   }
 
   return useMutation({
+    onMutate: () => showNotice(t('tanks.export.preparing')),
     mutationFn: async (tankExport) => {
       shareTextFile.mutate({
         title: `${t(`tanks.export.fileNames.${tankExport.content}`)} ${toLocalDate(new Date())}`,

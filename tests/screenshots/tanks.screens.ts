@@ -70,6 +70,13 @@ test('changes', async ({ app, page, t, capture }) => {
   const press = (name: string) => page.getByRole('button', { name }).last().click();
   const pressExact = (name: string) =>
     page.getByRole('button', { name, exact: true }).last().click();
+  const countInput = page.getByLabel(t('tanks.fields.straws'), { exact: true });
+  async function enterCount(text: string) {
+    // The click waits for the sheet to stop; focusing earlier would scroll the page behind it.
+    await countInput.click();
+    await countInput.fill(text);
+    await countInput.blur();
+  }
   const openLineMenu = () => page.getByText(LANDMARK.bullLabel, { exact: true }).last().click();
   await app.openWithCatalog({ now: NOW });
   await storeTanks(app, TANKS);
@@ -78,11 +85,9 @@ test('changes', async ({ app, page, t, capture }) => {
   await capture('tank');
 
   await press(t('tanks.use.fromLine', { line: ADVANCE.bullLabel }));
-  const countInput = page.getByLabel(t('tanks.fields.straws'), { exact: true });
-  await countInput.fill('12');
-  await countInput.blur();
+  await enterCount('12');
   await capture('use-refused');
-  await countInput.fill('3');
+  await enterCount('3');
   await page.getByLabel(t('tanks.use.note')).fill('214, 309, 417');
   await capture('use');
   await press(t('tanks.use.submit', { count: 3 }));
@@ -92,7 +97,7 @@ test('changes', async ({ app, page, t, capture }) => {
   await openLineMenu();
   await capture('line-menu');
   await pressExact(t('tanks.move.title'));
-  await countInput.fill('4');
+  await enterCount('4');
   await page.getByRole('radio', { name: 'Truck tank' }).click();
   await capture('move');
   await press(t('tanks.move.submit', { count: 4 }));
@@ -100,8 +105,7 @@ test('changes', async ({ app, page, t, capture }) => {
   await press(t('common.close'));
   await openLineMenu();
   await pressExact(t('tanks.recount.title'));
-  await countInput.fill('19');
-  await countInput.blur();
+  await enterCount('19');
   await capture('recount');
   await press(t('tanks.recount.submit', { count: 19 }));
   await press(t('common.undo'));
@@ -157,4 +161,31 @@ test('overview and nitrogen', async ({ app, page, t, capture }) => {
   await page.getByTestId('bull-name').first().click();
   await press(`${t('tanks.strawsOnHand', { count: 32 })} · Barn tank`);
   await capture('on-hand-locations');
+});
+
+test('editing and failures', async ({ app, page, t, capture }) => {
+  const press = (name: string) => page.getByRole('button', { name }).last().click();
+  await app.openWithCatalog({ now: NOW });
+  await storeTanks(app, TANKS);
+  await page.getByRole('tab', { name: t('common.tabs.tanks') }).click();
+  await press('Barn tank');
+  await press(t('common.moreActions'));
+  await press(t('tanks.tankForm.editTitle'));
+  await capture('edit-tank');
+  await press(t('common.back'));
+
+  await app.callFakes(async (fakes) => {
+    const connection = await fakes.database.open('user.db');
+    await connection.execute(`CREATE TRIGGER fault BEFORE INSERT ON inventory_history
+      BEGIN SELECT RAISE(ABORT, 'disk I/O error'); END`);
+  });
+  await press(t('tanks.use.fromLine', { line: ADVANCE.bullLabel }));
+  await press(t('tanks.use.submit', { count: 1 }));
+  await expect(page.getByText(t('common.errors.actionFailed')).first()).toBeVisible();
+  await capture('save-failed');
+
+  await app.restart();
+  await app.callFakes((fakes) => fakes.reminders.openReminder({ kind: 'tank', id: 'deleted' }));
+  await expect(page.getByText(t('tanks.missing.title'))).toBeVisible();
+  await capture('tank-deleted');
 });

@@ -23,9 +23,7 @@ export function CanisterHeading({ canister, isSelected }: CanisterHeadingProps):
         {t('tanks.location.canister', { canister: canister.canister })}
       </AppText>
       <AppText variant="label" color={color}>
-        {canister.lines.length === 0
-          ? t('tanks.detail.emptyCanister')
-          : t('tanks.strawCount', { count: canister.strawCount })}
+        {t('tanks.strawCount', { count: canister.strawCount })}
       </AppText>
     </View>
   );

@@ -42,7 +42,9 @@ export function CanisterList(props: CanisterListProps): ReactElement {
   const [sheetRequest, setSheetRequest] = useState<LineSheetRequest | null>(null);
   const canisters = useMemo(() => groupByCanister(tank), [tank]);
   const hasLines = tank.lines.length > 0;
-  const rows: Row[] = hasLines ? canisters.flatMap((group) => [group, ...group.lines]) : [];
+  const rows: Row[] = canisters
+    .filter((group) => group.lines.length > 0)
+    .flatMap((group) => [group, ...group.lines]);
 
   const scrollToCanister = (canister: number | undefined, animated: boolean): void => {
     const index = rows.findIndex((row) => isCanister(row) && row.canister === canister);

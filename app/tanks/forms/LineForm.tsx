@@ -85,7 +85,7 @@ export function LineForm({ lineId, initialContents, tanks }: LineFormProps): Rea
       footer={
         <PillButton
           label={t(lineId ? 'common.save' : 'tanks.lineForm.submit')}
-          isBusy={applyChange.isPending}
+          isBusy={applyChange.isPending || applyChange.isSuccess}
           onPress={handleSubmit(submitLine, () => playHaptic('error'))}
         />
       }

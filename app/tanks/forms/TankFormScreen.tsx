@@ -64,7 +64,7 @@ function TankForm({ tank }: { tank?: TankSummary }): ReactElement {
       footer={
         <PillButton
           label={t('tanks.tankForm.submit')}
-          isBusy={saveTank.isPending}
+          isBusy={saveTank.isPending || saveTank.isSuccess}
           onPress={handleSubmit(submitTank, () => playHaptic('error'))}
         />
       }
@@ -110,6 +110,7 @@ function TankForm({ tank }: { tank?: TankSummary }): ReactElement {
             label={t('tanks.tankForm.refillInterval')}
             value={field.value}
             range={INTERVAL_RANGE}
+            hint={t('tanks.tankForm.refillIntervalHint')}
             error={fieldState.error && t('tanks.fields.rangeError', INTERVAL_RANGE)}
             onChange={field.onChange}
           />

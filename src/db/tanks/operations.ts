@@ -42,18 +42,12 @@ function writeOperation(
   }
 }
 
-/**
- * Does nothing if `change` is already in the history. Resolves to whether the change has history
- * entries, which an edit of only the bull, lot number or sexed mark has not.
- */
+/** Does nothing if `change` is already in the history. */
 export async function applyOperation(
   transaction: SqlExecutor,
   change: Change,
   operation: InventoryOperation,
-): Promise<boolean> {
-  const isRecorded = async (): Promise<boolean> =>
-    (await readChange(transaction, change.changeId)).length > 0;
-  if (await isRecorded()) return true;
-  await writeOperation(transaction, change, operation);
-  return isRecorded();
+): Promise<void> {
+  const recordedEntries = await readChange(transaction, change.changeId);
+  if (recordedEntries.length === 0) await writeOperation(transaction, change, operation);
 }

@@ -27,13 +27,13 @@ export const tanks = {
   location: {
     tankCanister: '{{tank}}, canister {{canister}}',
     canister: 'Canister {{canister}}',
-    canisterCane: 'Canister {{canister}}, cane {{cane}}',
+    canisterCane: 'Canister\u00a0{{canister}}, cane\u00a0{{cane}}',
     canisterNumber: '#{{canister}}',
     cane: 'Cane {{cane}}',
   },
   line: {
     sexed: 'Sexed',
-    lot: 'Lot {{lotNumber}}',
+    lot: 'Lot\u00a0{{lotNumber}}',
     viewBull: 'View bull',
   },
   search: {
@@ -48,7 +48,6 @@ export const tanks = {
   detail: {
     emptyMessage: 'This tank is empty. Add each bull’s straws with their canister and cane.',
     addFirst: 'Add the first straws',
-    emptyCanister: 'Empty',
   },
   fields: {
     bull: 'Bull',
@@ -131,7 +130,8 @@ export const tanks = {
     location: 'Location (optional)',
     locationPlaceholder: 'e.g. Calving shed',
     canisterCount: 'Canisters',
-    refillInterval: 'Weeks between nitrogen fills',
+    refillInterval: 'Weeks between fills',
+    refillIntervalHint: 'How often this tank gets nitrogen.',
     submit: 'Save tank',
   },
   deleteTank: {
@@ -213,6 +213,7 @@ export const tanks = {
     inventory: 'Export inventory',
     history: 'Export history',
     format: 'CSV file for Excel',
+    preparing: 'Preparing the file…',
     fileNames: {
       inventory: 'Semen inventory',
       history: 'Semen history',

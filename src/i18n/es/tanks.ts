@@ -30,13 +30,13 @@ export const tanks: Translation<typeof english> = {
   location: {
     tankCanister: '{{tank}}, canastilla {{canister}}',
     canister: 'Canastilla {{canister}}',
-    canisterCane: 'Canastilla {{canister}}, bastón {{cane}}',
+    canisterCane: 'Canastilla\u00a0{{canister}}, bastón\u00a0{{cane}}',
     canisterNumber: '#{{canister}}',
     cane: 'Bastón {{cane}}',
   },
   line: {
     sexed: 'Sexado',
-    lot: 'Lote {{lotNumber}}',
+    lot: 'Lote\u00a0{{lotNumber}}',
     viewBull: 'Ver toro',
   },
   search: {
@@ -51,8 +51,7 @@ export const tanks: Translation<typeof english> = {
   detail: {
     emptyMessage:
       'Este termo está vacío. Agregue las pajillas de cada toro con su canastilla y bastón.',
-    addFirst: 'Agregar las primeras pajillas',
-    emptyCanister: 'Vacía',
+    addFirst: 'Agregar pajillas',
   },
   fields: {
     bull: 'Toro',
@@ -136,7 +135,8 @@ export const tanks: Translation<typeof english> = {
     location: 'Ubicación (opcional)',
     locationPlaceholder: 'Ej.: Paridero',
     canisterCount: 'Canastillas',
-    refillInterval: 'Semanas entre recargas de nitrógeno',
+    refillInterval: 'Semanas entre recargas',
+    refillIntervalHint: 'Cada cuánto recibe nitrógeno este termo.',
     submit: 'Guardar termo',
   },
   deleteTank: {
@@ -219,6 +219,7 @@ export const tanks: Translation<typeof english> = {
     inventory: 'Exportar inventario',
     history: 'Exportar historial',
     format: 'Archivo CSV para Excel',
+    preparing: 'Preparando el archivo…',
     fileNames: {
       inventory: 'Inventario de semen',
       history: 'Historial de semen',

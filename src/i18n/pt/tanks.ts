@@ -30,13 +30,13 @@ export const tanks: Translation<typeof english> = {
   location: {
     tankCanister: '{{tank}}, caneca {{canister}}',
     canister: 'Caneca {{canister}}',
-    canisterCane: 'Caneca {{canister}}, rack {{cane}}',
+    canisterCane: 'Caneca\u00a0{{canister}}, rack\u00a0{{cane}}',
     canisterNumber: 'nº {{canister}}',
     cane: 'Rack {{cane}}',
   },
   line: {
     sexed: 'Sexado',
-    lot: 'Partida {{lotNumber}}',
+    lot: 'Partida\u00a0{{lotNumber}}',
     viewBull: 'Ver touro',
   },
   search: {
@@ -51,8 +51,7 @@ export const tanks: Translation<typeof english> = {
   detail: {
     emptyMessage:
       'Este botijão está vazio. Adicione as palhetas de cada touro com a caneca e o rack.',
-    addFirst: 'Adicionar as primeiras palhetas',
-    emptyCanister: 'Vazia',
+    addFirst: 'Adicionar palhetas',
   },
   fields: {
     bull: 'Touro',
@@ -137,7 +136,8 @@ export const tanks: Translation<typeof english> = {
     location: 'Local (opcional)',
     locationPlaceholder: 'Ex.: Galpão',
     canisterCount: 'Canecas',
-    refillInterval: 'Semanas entre recargas de nitrogênio',
+    refillInterval: 'Semanas entre recargas',
+    refillIntervalHint: 'Com que frequência recebe nitrogênio.',
     submit: 'Salvar botijão',
   },
   deleteTank: {
@@ -220,6 +220,7 @@ export const tanks: Translation<typeof english> = {
     inventory: 'Exportar estoque',
     history: 'Exportar histórico',
     format: 'Arquivo CSV para Excel',
+    preparing: 'Preparando o arquivo…',
     fileNames: {
       inventory: 'Estoque de sêmen',
       history: 'Histórico de sêmen',
