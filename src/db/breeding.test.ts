@@ -65,11 +65,7 @@ test('undoBreeding returns the straws and clears the record', async () => {
   const { phone, change, recordUses, readCounts, listBreedings } = await setUpPlan();
   await recordUses(2, 3);
 
-  await undoBreeding(
-    phone.database,
-    { id: change.changeId, planId: change.planId },
-    advanceClock(),
-  );
+  await undoBreeding(phone.database, change.changeId, advanceClock());
 
   expect([await readCounts(), await listBreedings()]).toEqual([[10, 10], []]);
 });

@@ -14,7 +14,7 @@ import { defineTable } from './tanks/tables';
 export const sireTable = defineTable('plan_sires', planSireSchema, 'update');
 export const breedingTable = defineTable('plan_breedings', breedingSchema, 'update');
 
-/** Sires and breedings are part of their plan, so an import must see a change to them as newer. */
+/** Sires are part of their plan, so an import must see a change to them as newer. */
 async function setPlanUpdatedAt(
   transaction: SqlExecutor,
   planId: string,
@@ -87,16 +87,14 @@ export async function recordBreeding(
   for (const use of uses) await consumeStraws(transaction, change, use);
   const strawCount = uses.reduce((total, use) => total + use.count, 0);
   await breedingTable.write(transaction, [{ id: changeId, planId, strawCount, occurredAt }]);
-  await setPlanUpdatedAt(transaction, planId, occurredAt);
 }
 
 /** Returns the straws to the lines that this phone has, and removes the breeding from its plan. */
 export async function undoBreeding(
   transaction: SqlExecutor,
-  { id, planId }: { id: string; planId: string },
+  breedingId: string,
   undoneAt: string,
 ): Promise<void> {
-  await undoChange(transaction, id, undoneAt);
-  await transaction.run('DELETE FROM plan_breedings WHERE id = ?', [id]);
-  await setPlanUpdatedAt(transaction, planId, undoneAt);
+  await undoChange(transaction, breedingId, undoneAt);
+  await transaction.run('DELETE FROM plan_breedings WHERE id = ?', [breedingId]);
 }

@@ -70,6 +70,7 @@ export function useRecordBreeding(): UseMutationResult<void, Error, BreedingInpu
   );
 }
 
-export function useUndoBreeding(): UseMutationResult<void, Error, { id: string; planId: string }> {
+/** Takes the id of a breeding. */
+export function useUndoBreeding(): UseMutationResult<void, Error, string> {
   return useBreedingMutation(undoBreeding);
 }

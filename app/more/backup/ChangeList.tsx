@@ -10,6 +10,7 @@ import { SPACE } from '@/constants/theme';
 import { createThemedStyles } from '@/src/hooks/theme';
 
 import type { ChangeGroup, ItemChange } from './changeGroups';
+import { joinDetails } from '../../tanks/descriptions';
 
 const INITIAL_ROW_COUNT = 6;
 const ROWS_PER_PAGE = 30;
@@ -37,7 +38,8 @@ export function ChangeList({ group }: { group: ChangeGroup }): ReactElement {
 }
 
 function ChangeRow({ change }: { change: ItemChange }): ReactElement {
-  const { type, title, detail, earlierText } = change;
+  const { type, title, details, earlierText } = change;
+  const detail = joinDetails(details);
   const { t } = useTranslation();
   const styles = useStyles();
   return (

@@ -75,7 +75,7 @@ export function ImportReview({ preview }: { preview: ImportPreview }): ReactElem
 
   return (
     <ScreenFrame
-      title={name || t(action === 'import' ? 'backup.title' : 'backup.previewTitle')}
+      title={name || t('backup.previewTitle')}
       subtitle={t(`backup.sourceTime.${action}`, {
         date: formatDate(sourceDate),
         time: formatTime(sourceDate),

@@ -8,7 +8,7 @@ import { joinDetails } from '../../tanks/descriptions';
 
 export interface ItemChange extends PreviewItem {
   type: 'removed' | 'changed' | 'added';
-  /** The title and detail that the change replaces; '' where they stay the same. */
+  /** The title and details that the change replaces; '' when it replaces none. */
   earlierText: string;
 }
 
@@ -44,12 +44,10 @@ function compareItems(
   const otherChanges = items.flatMap((item): ItemChange[] => {
     const earlierItem = earlierItemsByKey.get(item.key);
     if (!earlierItem) return [{ ...item, type: 'added', earlierText: '' }];
-    const earlierText = joinDetails([
-      earlierItem.title !== item.title && earlierItem.title,
-      earlierItem.detail !== item.detail && earlierItem.detail,
-    ]);
-    const isChanged =
-      changedKeys.has(item.key) || earlierText || item.detail !== earlierItem.detail;
+    const texts = [item.title, ...item.details];
+    const earlierTexts = [earlierItem.title, ...earlierItem.details];
+    const earlierText = joinDetails(earlierTexts.filter((text) => !texts.includes(text)));
+    const isChanged = changedKeys.has(item.key) || joinDetails(texts) !== joinDetails(earlierTexts);
     return isChanged ? [{ ...item, type: 'changed', earlierText }] : [];
   });
   return [...removals, ...otherChanges];

@@ -4,13 +4,13 @@ import { sumStraws } from '@/src/domain/tanks/inventory';
 import type { backup } from '@/src/i18n/en/backup';
 import type { PlanText } from '@/src/i18n/planText';
 
-import { describeBatch, describeLocation, joinDetails } from '../../tanks/descriptions';
+import { describeBatch, describeLocation } from '../../tanks/descriptions';
 
 /** One row of a preview. The same `key` before and after means the same thing. */
 export interface PreviewItem {
   key: string;
   title: string;
-  detail: string;
+  details: (string | false)[];
 }
 
 interface ItemLister {
@@ -24,7 +24,7 @@ const ALL_DATA_LISTERS: ItemLister[] = [
     listItems: ({ tanks, lines }, { t }) =>
       tanks.map(({ id, name }) => {
         const count = sumStraws(lines.filter((line) => line.tankId === id));
-        return { key: id, title: name, detail: t('tanks.strawCount', { count }) };
+        return { key: id, title: name, details: [t('tanks.strawCount', { count })] };
       }),
   },
   {
@@ -33,16 +33,13 @@ const ALL_DATA_LISTERS: ItemLister[] = [
       plans.map((plan) => ({
         key: plan.id,
         title: plan.name,
-        detail: joinDetails([
-          describeHerd(plan),
-          formatter.formatDate(parseLocalTime(plan.breedingAt)),
-        ]),
+        details: [describeHerd(plan), formatter.formatDate(parseLocalTime(plan.breedingAt))],
       })),
   },
   {
     group: 'protocols',
     listItems: ({ protocols }) =>
-      protocols.map(({ id, name }) => ({ key: id, title: name, detail: '' })),
+      protocols.map(({ id, name }) => ({ key: id, title: name, details: [] })),
   },
   {
     group: 'favorites',
@@ -50,18 +47,18 @@ const ALL_DATA_LISTERS: ItemLister[] = [
       favorites.map(({ bullId, bullLabel, note }) => ({
         key: bullId,
         title: bullLabel,
-        detail: note,
+        details: [note],
       })),
   },
   {
     group: 'searches',
     listItems: ({ savedSearches }) =>
-      savedSearches.map(({ id, name }) => ({ key: id, title: name, detail: '' })),
+      savedSearches.map(({ id, name }) => ({ key: id, title: name, details: [] })),
   },
   {
     group: 'settings',
     listItems: ({ settings }, { t }) =>
-      settings.map(({ id }) => ({ key: id, title: t(`backup.settingNames.${id}`), detail: '' })),
+      settings.map(({ id }) => ({ key: id, title: t(`backup.settingNames.${id}`), details: [] })),
   },
 ];
 
@@ -72,11 +69,11 @@ const PLAN_LISTERS: ItemLister[] = [
       plans.map((plan) => ({
         key: plan.id,
         title: plan.name,
-        detail: joinDetails([
+        details: [
           describeProtocol(plan.protocol),
           describeHerd(plan),
           plan.status === 'completed' && t('planner.status.completed'),
-        ]),
+        ],
       })),
   },
   {
@@ -85,7 +82,7 @@ const PLAN_LISTERS: ItemLister[] = [
       (plans[0]?.steps ?? []).map((step) => ({
         key: step.id,
         title: describeStep(step),
-        detail: joinDetails([describeStepTime(step), step.note]),
+        details: [describeStepTime(step), step.note],
       })),
   },
   {
@@ -94,15 +91,12 @@ const PLAN_LISTERS: ItemLister[] = [
       ...sires.map(({ id, bullLabel, headCount, isSexed }) => ({
         key: id,
         title: bullLabel,
-        detail: joinDetails([
-          t('breeding.headCount', { count: headCount }),
-          isSexed && t('tanks.line.sexed'),
-        ]),
+        details: [t('breeding.headCount', { count: headCount }), isSexed && t('tanks.line.sexed')],
       })),
       ...breedings.map(({ id, occurredAt, strawCount }) => ({
         key: id,
         title: t('breeding.recordedOn', { date: formatter.formatMonthDay(new Date(occurredAt)) }),
-        detail: t('tanks.strawCount', { count: strawCount }),
+        details: [t('tanks.strawCount', { count: strawCount })],
       })),
     ],
   },
@@ -117,11 +111,11 @@ const TANK_LISTERS: ItemLister[] = [
         .map((line) => ({
           key: line.id,
           title: line.bullLabel,
-          detail: joinDetails([
+          details: [
             t('tanks.strawCount', { count: line.straws }),
             describeLocation(line, t),
             describeBatch(line, t),
-          ]),
+          ],
         })),
   },
   {
@@ -131,16 +125,16 @@ const TANK_LISTERS: ItemLister[] = [
         {
           key: 'details',
           title: tank.name,
-          detail: joinDetails([
+          details: [
             tank.location,
             t('backup.canisterCount', { count: tank.canisterCount }),
             t('backup.refillInterval', { count: tank.refillIntervalWeeks }),
-          ]),
+          ],
         },
         {
           key: 'history',
           title: t('tanks.history.title'),
-          detail: t('backup.entryCount', { count: history.length }),
+          details: [t('backup.entryCount', { count: history.length })],
         },
       ]),
   },
@@ -152,7 +146,7 @@ const TANK_LISTERS: ItemLister[] = [
         .map(({ id, filledOn, note }) => ({
           key: id,
           title: formatter.formatDate(parseLocalTime(filledOn)),
-          detail: note,
+          details: [note],
         })),
   },
 ];

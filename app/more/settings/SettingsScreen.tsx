@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LanguagePicker } from '@/components/LanguagePicker';
 import { ScreenFrame } from '@/components/ScreenFrame';
 
+import { BackupSettings } from './BackupSettings';
 import { CatalogSettings } from './CatalogSettings';
 import { NotificationSettings } from './NotificationSettings';
 import { PictureSettings } from './PictureSettings';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
       <UnitSettings />
       <ThemeSettings />
       <NotificationSettings />
+      <BackupSettings />
       <CatalogSettings />
       <PictureSettings />
     </ScreenFrame>

@@ -69,7 +69,7 @@ export function BreedingForm(props: BreedingFormProps): ReactElement {
     navigation.goBack();
     showNotice(t('breeding.recorded', { count: strawCount }), {
       label: t('common.undo'),
-      onPress: () => undoBreeding.mutate({ id: changeId, planId: plan.id }),
+      onPress: () => undoBreeding.mutate(changeId),
     });
   }
 

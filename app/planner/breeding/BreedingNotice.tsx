@@ -25,7 +25,7 @@ export function BreedingNotice({ breeding }: { breeding: ListedBreeding }): Reac
       confirmLabel: t('breeding.undo.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) undoBreeding.mutate(breeding);
+    if (isConfirmed) undoBreeding.mutate(breeding.id);
   }
 
   return (

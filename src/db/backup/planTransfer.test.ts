@@ -118,6 +118,18 @@ describe('a recorded breeding', () => {
     ]);
   });
 
+  test('stays when a file from before it replaces the plan', async () => {
+    const { owner, technician, fallPlanId } = await sharePlan();
+    const text = await owner.exportFile({ kind: 'plan', id: fallPlanId });
+    await technician.importFile(text);
+    const earlierFile = JSON.parse(text);
+    earlierFile.data.breedings = [];
+
+    await technician.importFile(JSON.stringify(earlierFile));
+
+    expect(await readBreedings(technician.database, fallPlanId)).toHaveLength(1);
+  });
+
   test('does not travel once it is undone in the tank’s history', async () => {
     const { owner, technician, fallPlanId } = await sharePlan();
     await owner.undoOperation((await readBreedings(owner.database, fallPlanId))[0]!.id);

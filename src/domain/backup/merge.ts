@@ -17,7 +17,9 @@ function keepLocalPlanState(filePlan: Plan, localPlan: Plan | undefined): Plan {
 
 function proposePlanImport(local: UserData, file: UserData): Proposal {
   const plans = file.plans.map((plan) => keepLocalPlanState(plan, local.plans[0]));
-  return proposeReplacement({ ...file, plans });
+  // A breeding that the sender did not know of has still happened.
+  const breedings = [...local.breedings, ...subtractRecords(file.breedings, local.breedings)];
+  return proposeReplacement({ ...file, plans, breedings });
 }
 
 /** Returns the records of both lists. Of two with one id, it keeps the one edited later. */

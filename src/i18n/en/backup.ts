@@ -114,7 +114,7 @@ export const backup = {
   },
   changeTypes: {
     added: 'New',
-    changed: 'Changes',
+    changed: 'Changed',
     removed: 'Removed',
   },
   changeCount_one: '{{count, number}} change',
