@@ -34,7 +34,6 @@ export const lineFormSchema = z.object({
   note: noteSchema,
 });
 
-export type LineFormInput = z.input<typeof lineFormSchema>;
 export type LineFormOutput = z.output<typeof lineFormSchema>;
 
 const countSchema = createWholeNumberSchema(0, Number.MAX_SAFE_INTEGER);
