@@ -38,8 +38,8 @@ export function BullRowLayout(props: BullRowLayoutProps): ReactElement {
       onPress={onPress}
       style={styles.row}
     >
-      <View>
-        <Picture url={thumbnailUrl} style={styles.thumbnail} />
+      <View style={styles.thumbnail}>
+        <Picture url={thumbnailUrl} />
         {isChecked !== undefined && (
           <View style={[styles.checkbox, isChecked && styles.checkedBox]}>
             {isChecked && <Icon name="check-bold" size={16} color="onPrimary" />}
@@ -78,7 +78,7 @@ function PersonalMarks({ bullId }: { bullId: string }): ReactElement | null {
       {favorite?.note ? (
         <View style={styles.marks}>
           {heart}
-          <MarkText text={favorite.note} />
+          <MarkText text={favorite.note} lineCount={1} />
         </View>
       ) : null}
       <View style={styles.marks}>
@@ -97,15 +97,15 @@ function StrawMark({ bullId, strawCount }: { bullId: string; strawCount: number 
   return (
     <>
       <Icon name="propane-tank-outline" size={MARK_ICON_SIZE} color="secondary" />
-      <MarkText text={`${total} · ${[...tankNames].join(', ')}`} />
+      <MarkText text={`${total} · ${[...tankNames].join(', ')}`} lineCount={2} />
     </>
   );
 }
 
-function MarkText({ text }: { text: string }): ReactElement {
+function MarkText({ text, lineCount }: { text: string; lineCount: number }): ReactElement {
   const styles = useStyles();
   return (
-    <AppText variant="caption" color="secondary" numberOfLines={1} style={styles.text}>
+    <AppText variant="caption" color="secondary" numberOfLines={lineCount} style={styles.text}>
       {text}
     </AppText>
   );
@@ -121,7 +121,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderBottomWidth: 1,
     borderBottomColor: palette.divider,
   },
-  thumbnail: { width: 80 },
+  thumbnail: { width: '22%', maxWidth: 96 },
   checkbox: {
     position: 'absolute',
     top: -6,

@@ -73,7 +73,7 @@ test('detail', async ({ app, page, t, capture, server }) => {
   await capture('photo-viewer');
   await clickButton(page, t('common.back'));
 
-  await clickButton(page, t('common.share'));
+  await clickButton(page, t('bulls.detail.share'));
   await capture('share-sheet');
   await page.route(`${server.url}/media/*.mp4`, () => undefined);
   await page

@@ -100,7 +100,7 @@ export function BullActions({ bull, traitDefs, photoUrl }: BullActionsProps): Re
           },
           {
             icon: 'share-variant-outline',
-            label: t('common.share'),
+            label: t('bulls.detail.share'),
             onPress: () => setOpenSheet('share'),
           },
         ]}

@@ -66,6 +66,7 @@ export const bulls = {
     noTraits: 'The catalog has no EPDs for this bull yet.',
     missingMessage: 'The supplier no longer lists this bull. Your own records of him are kept.',
     addToTank: 'Add to tank',
+    share: 'Share',
     tapHint: 'Tap a trait to see what it means.',
     catalogVersion: 'Catalog {{version}} · Sirebook',
   },

@@ -69,6 +69,7 @@ export const bulls: Translation<typeof english> = {
     noTraits: 'El catálogo aún no tiene DEP de este toro.',
     missingMessage: 'El proveedor ya no ofrece este toro. Sus propios registros se conservan.',
     addToTank: 'Agregar al termo',
+    share: 'Compartir',
     tapHint: 'Toque un rasgo para ver qué significa.',
     catalogVersion: 'Catálogo {{version}} · Sirebook',
   },

@@ -69,6 +69,7 @@ export const bulls: Translation<typeof english> = {
     noTraits: 'O catálogo ainda não tem DEPs deste touro.',
     missingMessage: 'O fornecedor não oferece mais este touro. Seus registros continuam salvos.',
     addToTank: 'Pôr no botijão',
+    share: 'Enviar',
     tapHint: 'Toque em uma característica para entendê-la.',
     catalogVersion: 'Catálogo {{version}} · Sirebook',
   },
