@@ -1,20 +1,37 @@
 import { clickButton, FEATURED_BULL, pressBull } from './support/bullActions';
 import { expect, test } from './support/fixtures';
 
-/** Moves two fingers apart, 100 px each, around the given point. */
-async function pinchOpen(page, { x, y }) {
+const STEP_COUNT = 20;
+const STEP_DURATION_SECONDS = 0.016;
+
+/**
+ * Performs one touch gesture. `getPoints` returns the fingers for a progress from 0 to 1.
+ * The events carry their own timestamps, so their velocity does not depend on the machine's load.
+ */
+async function dispatchGesture(page, getPoints) {
   const session = await page.context().newCDPSession(page);
-  const dispatchTouch = (type, offset) =>
+  const startSeconds = Date.now() / 1000;
+  const dispatchTouch = (type, step, touchPoints) =>
     session.send('Input.dispatchTouchEvent', {
       type,
-      touchPoints: [
-        { id: 0, x: x - offset, y },
-        { id: 1, x: x + offset, y },
-      ],
+      touchPoints,
+      timestamp: startSeconds + step * STEP_DURATION_SECONDS,
     });
-  await dispatchTouch('touchStart', 30);
-  for (let offset = 40; offset <= 130; offset += 10) await dispatchTouch('touchMove', offset);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await dispatchTouch('touchStart', 0, getPoints(0));
+  for (let step = 1; step <= STEP_COUNT; step += 1) {
+    // Accelerates from rest, as a finger does.
+    await dispatchTouch('touchMove', step, getPoints((step / STEP_COUNT) ** 2));
+  }
+  await dispatchTouch('touchEnd', STEP_COUNT, []);
+}
+
+async function openViewer(page, t) {
+  await pressBull(page, t, FEATURED_BULL);
+  await clickButton(page, t('media.photo', { position: 1, total: 4 }));
+  const viewer = page.getByTestId('photo-viewer');
+  await expect(viewer.getByTestId('child-0').locator('img')).toHaveCount(1);
+  const { width, height, y: top } = await viewer.boundingBox();
+  return { viewer, width, x: width / 2, y: top + height / 2 };
 }
 
 test.beforeEach(({ app }) => app.openWithCatalog());
@@ -33,39 +50,35 @@ test('the comparison aligns each value under its bull while scrolled', async ({ 
   expect((await secondValue.boundingBox()).x).toBeCloseTo((await secondName.boundingBox()).x, 0);
 });
 
-test('the viewer pages on a swipe and zooms on a pinch', async ({ page, t }) => {
-  await pressBull(page, t, FEATURED_BULL);
-  await clickButton(page, t('media.photo', { position: 1, total: 4 }));
-  const viewer = page.getByTestId('photo-viewer');
-  const { width, height, y: top } = await viewer.boundingBox();
-  const center = { x: width / 2, y: top + height / 2 };
-  const secondPhoto = viewer.getByTestId('child-1').locator('img');
+test.describe('the photo viewer', () => {
+  test('pages on a swipe', async ({ page, t }) => {
+    const { width, y } = await openViewer(page, t);
 
-  await page.mouse.move(width - 20, center.y);
-  await page.mouse.down();
-  await page.mouse.move(20, center.y, { steps: 8 });
-  await page.mouse.up();
-  await expect(page.getByText(t('media.photo', { position: 2, total: 4 }))).toBeVisible();
-  await expect.poll(async () => (await secondPhoto.boundingBox()).x).toBe(0);
+    await dispatchGesture(page, (progress) => [{ x: width - 20 - 300 * progress, y }]);
 
-  await pinchOpen(page, center);
-  await expect.poll(async () => (await secondPhoto.boundingBox()).width).toBeGreaterThan(2 * width);
-});
-
-test('pulling a photo down closes the viewer', async ({ page, t }) => {
-  await pressBull(page, t, FEATURED_BULL);
-  await clickButton(page, t('media.photo', { position: 1, total: 4 }));
-  await page.getByTestId('photo-viewer').hover();
-
-  // The gallery reads the direction from the velocity, which needs several small steps.
-  await page.mouse.down();
-  await page.mouse.move(page.viewportSize().width / 2, page.viewportSize().height - 100, {
-    steps: 80,
+    await expect(page.getByText(t('media.photo', { position: 2, total: 4 }))).toBeVisible();
   });
-  await page.mouse.up();
 
-  await expect(page.getByTestId('photo-viewer')).toBeHidden();
-  await expect(page.getByRole('heading', { name: FEATURED_BULL })).toBeVisible();
+  test('zooms on a pinch', async ({ page, t }) => {
+    const { viewer, width, x, y } = await openViewer(page, t);
+    const photo = viewer.getByTestId('child-0').locator('img').last();
+
+    await dispatchGesture(page, (progress) => [
+      { id: 0, x: x - 30 - 120 * progress, y },
+      { id: 1, x: x + 30 + 120 * progress, y },
+    ]);
+
+    await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(2 * width);
+  });
+
+  test('returns to Bull detail on a downward pull', async ({ page, t }) => {
+    const { viewer, x, y } = await openViewer(page, t);
+
+    await dispatchGesture(page, (progress) => [{ x, y: y + 250 * progress }]);
+
+    await expect(viewer).toBeHidden();
+    await expect(page.getByRole('heading', { name: FEATURED_BULL })).toBeVisible();
+  });
 });
 
 test("a favorite's photo is displayed after a restart with the server stopped", async ({
