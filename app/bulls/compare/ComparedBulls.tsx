@@ -104,7 +104,12 @@ const useStyles = createThemedStyles((palette) => ({
   },
   namesBackground: { backgroundColor: palette.background },
   names: { marginHorizontal: SPACE.lg, borderBottomWidth: 1, borderBottomColor: palette.outline },
-  nameButton: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACE.sm },
-  // Uses most of the column gap, so a ten-letter word fits on a 320 pt screen.
-  narrowName: { marginRight: -5, fontSize: 12, lineHeight: 16, letterSpacing: -0.4 },
+  // Uses half of the column gap, so that long names break less often on a 320 pt screen.
+  nameButton: {
+    flexGrow: 1,
+    marginRight: -SPACE.xs,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACE.sm,
+  },
+  narrowName: { fontSize: 12, lineHeight: 16, letterSpacing: -0.4 },
 }));
