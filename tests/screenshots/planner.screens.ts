@@ -59,7 +59,7 @@ test('planner plan', async ({ app, page, t, capture }) => {
   await app.callFakes((fakes) => fakes.calendar.setPermission('granted'));
   await planner.pressButton(t('planner.calendar.add'));
   await page.getByText(t('planner.calendar.exported')).waitFor();
-  await page.clock.fastForward(10_000);
+  await page.getByText(t('planner.calendar.exported')).waitFor({ state: 'hidden' });
   await planner.pressButton(t('common.share'));
   await capture('share');
   await planner.pressButton(t('common.close'));

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { ButtonRow } from '@/components/ButtonRow';
 import { NoticeBar } from '@/components/NoticeBar';
@@ -10,6 +11,9 @@ import { useServices } from '@/src/services';
 import { ShareSheet } from './ShareSheet';
 import type { CalendarActions } from './useCalendarActions';
 
+/** Below this width the two buttons fit on one line only without the icon. */
+const MIN_WIDTH_FOR_SHARE_ICON = 375;
+
 interface PlanFooterProps {
   plan: Plan;
   calendar: CalendarActions;
@@ -19,6 +23,7 @@ export function PlanFooter({ plan, calendar }: PlanFooterProps): ReactElement {
   const { t } = useTranslation();
   const { links } = useServices();
   const [isShareOpen, setIsShareOpen] = useState(false);
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_SHARE_ICON;
   const isCurrent = calendar.state === 'current';
   const problems = [
     calendar.state === 'outOfDate' && !calendar.isBusy && t('planner.calendar.outOfDate'),
@@ -42,7 +47,7 @@ export function PlanFooter({ plan, calendar }: PlanFooterProps): ReactElement {
       <ButtonRow>
         <PillButton
           variant="outlined"
-          icon="share-variant-outline"
+          icon={isNarrow ? undefined : 'share-variant-outline'}
           label={t('common.share')}
           onPress={() => setIsShareOpen(true)}
         />

@@ -68,7 +68,7 @@ test('offers the earliest date when the first step is past', async () => {
   await pickDate('Timed AI date', '2020-05-15');
   await screen.findByText(/The first step is already past/);
 
-  await pressButton(/^Use \w{3},/);
+  await pressButton(/^Use \w{3} \d/);
 
   await waitFor(() => expect(screen.queryByText(/already past/)).toBeNull());
 });

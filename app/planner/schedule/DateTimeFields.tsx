@@ -63,6 +63,6 @@ export function DateTimeFields(props: DateTimeFieldsProps): ReactElement {
 const styles = StyleSheet.create({
   group: { gap: SPACE.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: SPACE.sm },
-  date: { flexGrow: 4, flexBasis: 170 },
-  time: { flexGrow: 3, flexBasis: 130 },
+  date: { flexGrow: 4, flexBasis: 158 },
+  time: { flexGrow: 3, flexBasis: 122 },
 });

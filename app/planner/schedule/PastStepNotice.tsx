@@ -24,7 +24,7 @@ export function PastStepNotice(props: PastStepNoticeProps): ReactElement | null 
   const earliestBreedingAt = findEarliestBreedingAt(schedule, now);
   const values = {
     step: describeStep(pastStep),
-    date: formatter.formatWeekdayDate(earliestBreedingAt),
+    date: formatter.formatMonthDay(earliestBreedingAt),
   };
   const messageKey = pastStep === schedule.steps[0] ? 'firstStepPast' : 'stepPast';
   return (

@@ -9,6 +9,7 @@ import { AppText } from '@/components/AppText';
 import { ButtonRow } from '@/components/ButtonRow';
 import { ChoiceChip } from '@/components/ChoiceChip';
 import { FormTextField } from '@/components/FormTextField';
+import { NoticeBar } from '@/components/NoticeBar';
 import { PillButton } from '@/components/PillButton';
 import { SPACE } from '@/constants/theme';
 import { localDateTimeSchema } from '@/src/domain/localTime';
@@ -80,19 +81,28 @@ export function StepSheet(props: StepSheetProps): ReactElement {
       hasUnsavedInput={formState.isDirty}
       onClose={onClose}
       footer={
-        <ButtonRow>
-          {!isNew && !isBreeding && (
-            <PillButton variant="destructive" label={t('planner.step.remove')} onPress={onRemove} />
+        <>
+          {orderError !== undefined && (
+            <NoticeBar isError icon="alert-circle-outline" message={orderError} />
           )}
-          {step.isEdited && step.protocolStepIndex !== null && (
-            <PillButton variant="outlined" label={t('planner.step.reset')} onPress={onReset} />
-          )}
-          <PillButton
-            label={t('planner.step.save')}
-            isBusy={formState.isSubmitting}
-            onPress={handleSubmit((values) => onSave({ ...step, ...values }))}
-          />
-        </ButtonRow>
+          <ButtonRow>
+            {!isNew && !isBreeding && (
+              <PillButton
+                variant="destructive"
+                label={t('planner.step.remove')}
+                onPress={onRemove}
+              />
+            )}
+            {step.isEdited && step.protocolStepIndex !== null && (
+              <PillButton variant="outlined" label={t('planner.step.reset')} onPress={onReset} />
+            )}
+            <PillButton
+              label={t('planner.step.save')}
+              isBusy={formState.isSubmitting}
+              onPress={handleSubmit((values) => onSave({ ...step, ...values }))}
+            />
+          </ButtonRow>
+        </>
       }
     >
       <DateTimeFields
@@ -100,7 +110,6 @@ export function StepSheet(props: StepSheetProps): ReactElement {
         timeLabel={t('planner.step.time')}
         value={atField.value}
         hint={t(isBreeding ? 'planner.step.breedingHint' : 'planner.step.editHint')}
-        error={orderError}
         onChange={(at) => atField.onChange(at)}
       />
       {isBreeding && atField.value !== step.at && (

@@ -248,8 +248,8 @@ export const planner: Translation<typeof english> = {
       'Plan eliminado. Sus eventos se quitarán cuando permita el acceso al calendario.',
   },
   calendar: {
-    add: 'Agregar al calendario',
-    update: 'Actualizar calendario',
+    add: 'Agendar',
+    update: 'Actualizar',
     remove: 'Quitar del calendario',
     exported: 'Los pasos están en su calendario',
     removed: 'Se quitó de su calendario',

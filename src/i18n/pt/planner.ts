@@ -151,10 +151,10 @@ export const planner: Translation<typeof english> = {
     hours: '{{hours}} h',
     hoursMinutes: '{{hours}} h {{minutes}} min',
     days: '{{days}} dias',
-    aiValid: '{{elapsed}} após {{reference}} · insemine de {{start}} a {{end}}',
+    aiValid: '{{elapsed}} após {{reference}} · insemine das {{start}} às {{end}}',
     aiInvalid:
       'Fora da janela da IATF: {{elapsed}} após {{reference}}. O protocolo indica de {{minHours}} a {{maxHours}} h:\n{{start}} a {{end}}',
-    secondPgfValid: '{{elapsed}} após a primeira PGF · aplique de {{start}} a {{end}}',
+    secondPgfValid: '{{elapsed}} após a primeira PGF · aplique das {{start}} às {{end}}',
     secondPgfInvalid:
       '{{elapsed}} após a primeira PGF. O protocolo indica de {{minHours}} a {{maxHours}} h:\n{{start}} a {{end}}',
     treatmentInvalid: '{{elapsed}} após “{{reference}}”. O protocolo indica {{expected}}.',
@@ -248,8 +248,8 @@ export const planner: Translation<typeof english> = {
       'Plano excluído. Os eventos serão removidos quando você permitir o acesso à agenda.',
   },
   calendar: {
-    add: 'Adicionar à agenda',
-    update: 'Atualizar agenda',
+    add: 'Agendar',
+    update: 'Atualizar',
     remove: 'Remover da agenda',
     exported: 'As etapas estão na sua agenda',
     removed: 'Removido da sua agenda',
