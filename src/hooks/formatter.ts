@@ -6,11 +6,13 @@ import { createFormatter, type Formatter } from '@/src/i18n/formatter';
 
 const formatters: Partial<Record<Language, Formatter>> = {};
 
+/** Returns the device's regional variant of `language`, such as `es-MX`, when it has one. */
+export function getLanguageTag(language: string): string {
+  return getLocales().find((locale) => locale.languageCode === language)?.languageTag ?? language;
+}
+
 function getFormatter(language: Language): Formatter {
-  return (formatters[language] ??= createFormatter(
-    language,
-    getLocales().find((locale) => locale.languageCode === language)?.languageTag ?? language,
-  ));
+  return (formatters[language] ??= createFormatter(language, getLanguageTag(language)));
 }
 
 /** Formats numbers and dates in the app's language. */

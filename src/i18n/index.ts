@@ -22,7 +22,11 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   pt: 'Português',
 };
 
-export function createI18n(language: Language): i18n {
+/** `getLanguageTag` adds the device's region, which selects the separators of `{{count, number}}`. */
+export function createI18n(
+  language: Language,
+  getLanguageTag = (bareLanguage: string): string => bareLanguage,
+): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
@@ -32,5 +36,9 @@ export function createI18n(language: Language): i18n {
     // React Native renders strings as text, so HTML escaping would corrupt names.
     interpolation: { escapeValue: false },
   });
+  instance.services.formatter?.addCached(
+    'number',
+    (activeLanguage = language) => new Intl.NumberFormat(getLanguageTag(activeLanguage)).format,
+  );
   return instance;
 }

@@ -51,3 +51,9 @@ it.each([
 ] as const)('selects the %s plural for count %i', (language, count, expected) => {
   expect(createI18n(language).t('catalog.bullCount', { count })).toBe(expected);
 });
+
+it("groups the digits of a count as the device's region does", () => {
+  expect(createI18n('es', () => 'es-MX').t('catalog.bullCount', { count: 1400 })).toBe(
+    '1,400 toros',
+  );
+});

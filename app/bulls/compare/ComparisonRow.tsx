@@ -12,7 +12,7 @@ import { findBestBulls } from '@/src/domain/comparison';
 import { getPercentileFraction, getTraitAbbreviation } from '@/src/domain/traits';
 import { useSettings } from '@/src/hooks/settings';
 import { createThemedStyles } from '@/src/hooks/theme';
-import { useTraitFormatter } from '@/src/hooks/traitFormatter';
+import { type TraitFormatter, useTraitFormatter } from '@/src/hooks/traitFormatter';
 
 import { Columns } from './Columns';
 import { MISSING_VALUE_MARK } from './formatComparison';
@@ -73,7 +73,7 @@ interface ValueCellProps {
   bull: CatalogBull;
   traitDef: TraitDef;
   isBest: boolean;
-  formatter: ReturnType<typeof useTraitFormatter>;
+  formatter: TraitFormatter;
 }
 
 function ValueCell({ bull, traitDef, isBest, formatter }: ValueCellProps): ReactElement {

@@ -6,7 +6,7 @@ import type { UnitSystem } from '@/contract/units';
 import type { CatalogBull } from '@/src/domain/catalog';
 import { findBestBulls, isOneKnownBreed } from '@/src/domain/comparison';
 import { getTraitAbbreviation, type TraitSection } from '@/src/domain/traits';
-import type { useTraitFormatter } from '@/src/hooks/traitFormatter';
+import type { TraitFormatter } from '@/src/hooks/traitFormatter';
 
 export const MISSING_VALUE_MARK = '–';
 
@@ -14,7 +14,7 @@ interface ComparisonContent {
   bulls: CatalogBull[];
   sections: TraitSection[];
   units: UnitSystem;
-  formatter: ReturnType<typeof useTraitFormatter>;
+  formatter: TraitFormatter;
   t: TFunction;
 }
 

@@ -4,7 +4,7 @@ import { describeBull } from '@/components/describeBull';
 import type { TraitDef } from '@/contract/catalog';
 import type { CatalogBull } from '@/src/domain/catalog';
 import { getTraitAbbreviation, groupTraits } from '@/src/domain/traits';
-import type { useTraitFormatter } from '@/src/hooks/traitFormatter';
+import type { TraitFormatter } from '@/src/hooks/traitFormatter';
 
 import { getPedigreeStats } from './Pedigree';
 
@@ -12,7 +12,7 @@ interface SummaryContent {
   bull: CatalogBull;
   /** The traits for which `bull` has a value. */
   traitDefs: TraitDef[];
-  formatter: ReturnType<typeof useTraitFormatter>;
+  formatter: TraitFormatter;
   t: TFunction;
 }
 

@@ -24,7 +24,7 @@ export const bulls: Translation<typeof english> = {
     index: 'Índices',
     other: 'Rasgos',
   },
-  searchPlaceholder: 'Nombre, código o registro',
+  searchPlaceholder: 'Nombre, código, reg.',
   allBreeds: 'Todos',
   matchCount_one: '{{matchCount, number}} de {{count, number}} toro',
   matchCount_other: '{{matchCount, number}} de {{count, number}} toros',

@@ -24,7 +24,7 @@ export const bulls: Translation<typeof english> = {
     index: 'Índices',
     other: 'Características',
   },
-  searchPlaceholder: 'Nome, código ou registro',
+  searchPlaceholder: 'Nome, código, reg.',
   allBreeds: 'Todos',
   matchCount_one: '{{matchCount, number}} de {{count, number}} touro',
   matchCount_other: '{{matchCount, number}} de {{count, number}} touros',
