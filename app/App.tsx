@@ -14,7 +14,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DatabasesContext, useOpenedDatabases } from '@/src/hooks/databases';
-import { getLanguageTag } from '@/src/hooks/formatter';
+import { getFormatter } from '@/src/hooks/formatter';
 import { connectFocusToAppState, createQueryClient } from '@/src/hooks/queryClient';
 import { getDeviceSettings } from '@/src/hooks/settings';
 import { createI18n } from '@/src/i18n';
@@ -34,7 +34,7 @@ void preventAutoHideAsync();
 
 /** Renders nothing, which keeps the splash screen up, until the fonts are loaded. */
 export function App({ services }: { services: Services }): ReactElement | null {
-  const [i18n] = useState(() => createI18n(getDeviceSettings().lang, getLanguageTag));
+  const [i18n] = useState(() => createI18n(getDeviceSettings().lang, getFormatter));
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   useEffect(connectFocusToAppState, []);
 

@@ -7,11 +7,11 @@ import { createFormatter, type Formatter } from '@/src/i18n/formatter';
 const formatters: Partial<Record<Language, Formatter>> = {};
 
 /** Returns the device's regional variant of `language`, such as `es-MX`, when it has one. */
-export function getLanguageTag(language: string): string {
+function getLanguageTag(language: Language): string {
   return getLocales().find((locale) => locale.languageCode === language)?.languageTag ?? language;
 }
 
-function getFormatter(language: Language): Formatter {
+export function getFormatter(language: Language): Formatter {
   return (formatters[language] ??= createFormatter(language, getLanguageTag(language)));
 }
 

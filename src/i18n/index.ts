@@ -7,6 +7,7 @@ import type { Language } from '@/contract/languages';
 
 import { en } from './en';
 import { es } from './es';
+import { createFormatter, type Formatter } from './formatter';
 import { pt } from './pt';
 
 declare module 'i18next' {
@@ -22,10 +23,11 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   pt: 'Português',
 };
 
-/** `getLanguageTag` adds the device's region, which selects the separators of `{{count, number}}`. */
+/** `getFormatter` formats `{{count, number}}`, so texts and bare numbers share their separators. */
 export function createI18n(
   language: Language,
-  getLanguageTag = (bareLanguage: string): string => bareLanguage,
+  getFormatter = (activeLanguage: Language): Formatter =>
+    createFormatter(activeLanguage, activeLanguage),
 ): i18n {
   const instance = createInstance();
   void instance.init({
@@ -36,9 +38,8 @@ export function createI18n(
     // React Native renders strings as text, so HTML escaping would corrupt names.
     interpolation: { escapeValue: false },
   });
-  instance.services.formatter?.addCached(
-    'number',
-    (activeLanguage = language) => new Intl.NumberFormat(getLanguageTag(activeLanguage)).format,
+  instance.services.formatter?.add('number', (value: number, activeLanguage) =>
+    getFormatter(activeLanguage as Language).formatNumber(value, { maxDecimals: 1 }),
   );
   return instance;
 }

@@ -1,6 +1,7 @@
 import { createI18n } from '.';
 import { en } from './en';
 import { es } from './es';
+import { createFormatter } from './formatter';
 import { pt } from './pt';
 
 function flattenResource(resource: object, prefix = ''): [string, string][] {
@@ -53,7 +54,7 @@ it.each([
 });
 
 it("groups the digits of a count as the device's region does", () => {
-  expect(createI18n('es', () => 'es-MX').t('catalog.bullCount', { count: 1400 })).toBe(
-    '1,400 toros',
-  );
+  expect(
+    createI18n('es', () => createFormatter('es', 'es-MX')).t('catalog.bullCount', { count: 1400 }),
+  ).toBe('1,400 toros');
 });

@@ -107,7 +107,8 @@ export const tanks: Translation<typeof english> = {
   remove: {
     title: 'Quitar del termo',
     message_zero: 'Este renglón vacío sale de su inventario. Queda anotado en el historial.',
-    message_one: 'Este renglón y su pajilla salen de su inventario. Queda anotado en el historial.',
+    message_one:
+      'Este renglón y {{count, number}} pajilla salen de su inventario. Queda anotado en el historial.',
     message_other:
       'Este renglón y sus {{count, number}} pajillas salen de su inventario. Queda anotado en el historial.',
     submit: 'Quitar',
