@@ -53,39 +53,42 @@ export async function readPlan(executor: SqlExecutor, planId: string): Promise<P
   return row ? toPlan(row) : null;
 }
 
-/** Stores `plan` as given. It updates an existing row in place, so rows that refer to it remain. */
-export async function upsertPlan(transaction: SqlExecutor, plan: Plan): Promise<void> {
+/** Stores `plans` as given. It updates an existing row in place, so rows that refer to it remain. */
+export async function upsertPlans(transaction: SqlExecutor, plans: Plan[]): Promise<void> {
+  const parameters = [JSON.stringify(plans)];
   await transaction.run(
     `INSERT INTO plans (
        id, name, animal_group, head_count, protocol, breeding_at, status, has_reminders, updated_at
-     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
+     )
+     SELECT value ->> 'id', value ->> 'name', value ->> 'group', value ->> 'headCount',
+       value -> 'protocol', value ->> 'breedingAt', value ->> 'status', value ->> 'hasReminders',
+       value ->> 'updatedAt'
+     FROM json_each(?) ORDER BY key
      ON CONFLICT (id) DO UPDATE SET
        name = excluded.name, animal_group = excluded.animal_group,
        head_count = excluded.head_count, protocol = excluded.protocol,
        breeding_at = excluded.breeding_at, status = excluded.status,
        has_reminders = excluded.has_reminders, updated_at = excluded.updated_at`,
-    [
-      plan.id,
-      plan.name,
-      plan.group,
-      plan.headCount,
-      JSON.stringify(plan.protocol),
-      plan.breedingAt,
-      plan.status,
-      Number(plan.hasReminders),
-      plan.updatedAt,
-    ],
+    parameters,
   );
-  await transaction.run('DELETE FROM plan_steps WHERE plan_id = ?', [plan.id]);
+  await transaction.run(
+    "DELETE FROM plan_steps WHERE plan_id IN (SELECT value ->> 'id' FROM json_each(?))",
+    parameters,
+  );
   await transaction.run(
     `INSERT INTO plan_steps (
        plan_id, position, id, protocol_step_index, at, actions, custom_action, note, is_edited
      )
-     SELECT ?, key, value ->> 'id', value ->> 'protocolStepIndex', value ->> 'at',
-       value -> 'actions', value ->> 'customAction', value ->> 'note', value ->> 'isEdited'
-     FROM json_each(?)`,
-    [plan.id, JSON.stringify(plan.steps)],
+     SELECT item.value ->> 'id', step.key, step.value ->> 'id', step.value ->> 'protocolStepIndex',
+       step.value ->> 'at', step.value -> 'actions', step.value ->> 'customAction',
+       step.value ->> 'note', step.value ->> 'isEdited'
+     FROM json_each(?) AS item, json_each(item.value, '$.steps') AS step`,
+    parameters,
   );
+}
+
+export function upsertPlan(transaction: SqlExecutor, plan: Plan): Promise<void> {
+  return upsertPlans(transaction, [plan]);
 }
 
 /** Changes the status only if it is `fromStatus`, and leaves `updatedAt` unchanged. */

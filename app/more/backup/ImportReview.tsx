@@ -94,12 +94,6 @@ export function ImportReview({ preview }: { preview: ImportPreview }): ReactElem
       {discardsLaterChanges && (
         <NoticeBar isError icon="alert-circle-outline" message={laterChangesMessage} />
       )}
-      {action === 'import' && otherTankNames.length > 0 && (
-        <NoticeBar
-          icon="swap-horizontal"
-          message={t('backup.otherTanks', { names: otherTankNames.join(', ') })}
-        />
-      )}
       {recountRequests.length > 0 && (
         <RecountFields
           preview={preview}
@@ -108,6 +102,12 @@ export function ImportReview({ preview }: { preview: ImportPreview }): ReactElem
             .map(({ line }) => line.id)
             .filter((lineId) => isSubmitted && counts[lineId] === undefined)}
           onChange={(lineId, countText) => setCountTexts({ ...countTexts, [lineId]: countText })}
+        />
+      )}
+      {action === 'import' && otherTankNames.length > 0 && (
+        <NoticeBar
+          icon="swap-horizontal"
+          message={t('backup.otherTanks', { names: otherTankNames.join(', ') })}
         />
       )}
       {listChangeGroups(preview, text).map((group) => (

@@ -12,7 +12,7 @@ import type { SqlExecutor } from '@/src/services/database';
 
 import { breedingTable, sireTable } from '../breeding';
 import { insertFavorite, readFavorites } from '../favorites';
-import { readPlan, readPlans, upsertPlan } from '../plans';
+import { readPlan, readPlans, upsertPlans } from '../plans';
 import { chosenRepIdEntry } from '../reps';
 import { readSavedSearches, writeSavedSearch } from '../savedSearches';
 import { readChosenSettings, writeSettings } from '../settings';
@@ -124,7 +124,7 @@ async function writeRecords(transaction: SqlExecutor, data: UserData): Promise<v
   for (const favorite of data.favorites) await insertFavorite(transaction, favorite);
   for (const search of data.savedSearches) await writeSavedSearch(transaction, search);
   for (const protocol of data.protocols) await upsertUserProtocol(transaction, protocol);
-  for (const plan of data.plans) await upsertPlan(transaction, plan);
+  await upsertPlans(transaction, data.plans);
   await sireTable.write(transaction, data.sires);
   await breedingTable.write(transaction, data.breedings);
   await tankTable.write(transaction, data.tanks);
