@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import * as rowLayout from '@/components/BullRowLayout';
-import { readFavorites, replaceFavorites } from '@/src/db/favorites';
+import { readFavorites } from '@/src/db/favorites';
 import * as tankHooks from '@/src/hooks/tanks';
-import { buildFavorite } from '@/tests/factories/favorite';
+import { buildFavorite, storeFavorites } from '@/tests/factories/favorite';
 import {
   enterText,
   getListedBullNames,
@@ -20,7 +20,7 @@ const RETIRED = buildFavorite({ bullId: 'retired', bullLabel: 'Old Timer', bullC
 async function openFavorites(favorites, state = 'installed') {
   const app = await renderApp({
     state,
-    prepare: ({ userDatabase }) => replaceFavorites(userDatabase, favorites),
+    prepare: ({ userDatabase }) => storeFavorites(userDatabase, favorites),
   });
   await openTab('favorites');
   return app;

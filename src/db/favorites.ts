@@ -35,11 +35,3 @@ export async function updateFavoriteNote(
 export async function deleteFavorite(executor: SqlExecutor, bullId: string): Promise<void> {
   await executor.run('DELETE FROM favorites WHERE bull_id = ?', [bullId]);
 }
-
-export async function replaceFavorites(
-  transaction: SqlExecutor,
-  favorites: Favorite[],
-): Promise<void> {
-  await transaction.run('DELETE FROM favorites');
-  for (const favorite of favorites) await insertFavorite(transaction, favorite);
-}

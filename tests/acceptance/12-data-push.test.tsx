@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { readFavorites, replaceFavorites } from '@/src/db/favorites';
+import { readFavorites } from '@/src/db/favorites';
 
 import { buildSampleCatalog } from '../factories/catalog';
-import { buildFavorite } from '../factories/favorite';
+import { buildFavorite, storeFavorites } from '../factories/favorite';
 import { openTab, pressButton, renderApp, returnToForeground } from '../support/renderApp';
 
 const BANNER_TEXT = 'New genetic data is available';
@@ -15,7 +15,7 @@ async function renderAppWithUnreachableServer() {
 test('check 12: a data push shows the banner, and updating keeps the favorites', async () => {
   const favorite = buildFavorite({ bullId: 'cedar-rim-landmark' });
   const { services, server, userDatabase } = await renderApp({
-    prepare: ({ userDatabase }) => replaceFavorites(userDatabase, [favorite]),
+    prepare: ({ userDatabase }) => storeFavorites(userDatabase, [favorite]),
   });
   await waitFor(() => expect(server.pushRegistrations).toHaveLength(1));
   server.setCatalog(buildSampleCatalog('2027.2'));

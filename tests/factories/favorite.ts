@@ -1,4 +1,6 @@
+import { insertFavorite } from '@/src/db/favorites';
 import type { Favorite } from '@/src/domain/favorites';
+import type { SqlExecutor } from '@/src/services/database';
 
 export function buildFavorite(overrides: Partial<Favorite> = {}): Favorite {
   return {
@@ -9,4 +11,8 @@ export function buildFavorite(overrides: Partial<Favorite> = {}): Favorite {
     addedAt: '2027-01-06T15:00:00.000Z',
     ...overrides,
   };
+}
+
+export async function storeFavorites(executor: SqlExecutor, favorites: Favorite[]) {
+  for (const favorite of favorites) await insertFavorite(executor, favorite);
 }

@@ -1,10 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Video from 'react-native-video';
 
-import { replaceFavorites } from '@/src/db/favorites';
 import { writeSettings } from '@/src/db/settings';
 import { buildCatalog, SAMPLE_BULLS } from '@/tests/factories/catalog';
-import { buildFavorite } from '@/tests/factories/favorite';
+import { buildFavorite, storeFavorites } from '@/tests/factories/favorite';
 import { storeTank } from '@/tests/factories/tanks';
 import { startMediaServer } from '@/tests/support/mediaServer';
 import { openTab, pressButton, renderApp } from '@/tests/support/renderApp';
@@ -120,7 +119,7 @@ describe('sharing', () => {
   test('the summary omits the private note', async () => {
     const { sharing } = await openBull({
       prepare: ({ userDatabase }) =>
-        replaceFavorites(userDatabase, [buildFavorite({ note: 'Bid up to 40' })]),
+        storeFavorites(userDatabase, [buildFavorite({ note: 'Bid up to 40' })]),
     });
 
     expect(await shareSummary(sharing, 'Share', /Summary/)).not.toContain('Bid up to 40');
