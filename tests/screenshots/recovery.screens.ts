@@ -1,7 +1,7 @@
 import type { DatabaseName } from '@/src/services/database';
 
-import type { AppDriver } from '../e2e/support/appDriver';
 import { expect, test } from './support/fixtures';
+import type { AppDriver } from '../e2e/support/appDriver';
 
 const CORRUPT_SCHEMA_SQL = `
   PRAGMA writable_schema = ON;

@@ -10,10 +10,10 @@ import { evaluateGestationForm, type GestationForm } from '@/src/domain/gestatio
 import { parseLocalTime, toLocalDate } from '@/src/domain/localTime';
 import { useCurrentTime } from '@/src/hooks/currentTime';
 
-import { type ScreenProps, useAppNavigation } from '../../navigation/types';
 import { CalvingWindowDates } from './CalvingWindowDates';
 import { GestationLengthFields } from './GestationLengthFields';
 import { ResultCard } from './ResultCard';
+import { type ScreenProps, useAppNavigation } from '../../navigation/types';
 
 const DIRECTIONS = ['fromBreeding', 'fromCalving'] as const;
 

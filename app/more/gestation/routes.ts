@@ -1,5 +1,5 @@
-import type { RouteTable } from '../../navigation/types';
 import { GestationScreen } from './GestationScreen';
+import type { RouteTable } from '../../navigation/types';
 
 declare module '../../navigation/types' {
   interface RouteParams {

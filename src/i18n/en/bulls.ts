@@ -37,7 +37,6 @@ export const bulls = {
   notInCatalog: 'No longer in catalog',
   noMatches: {
     title: 'No bulls match',
-    message: 'Check the spelling, or search all breeds.',
     action: 'Show all bulls',
   },
   sort: {

@@ -4,7 +4,6 @@ export const common = {
   close: 'Close',
   done: 'Done',
   save: 'Save',
-  edit: 'Edit',
   delete: 'Delete',
   share: 'Share',
   undo: 'Undo',

@@ -40,7 +40,6 @@ export const bulls: Translation<typeof english> = {
   notInCatalog: 'Ya no está en el catálogo',
   noMatches: {
     title: 'Ningún toro coincide',
-    message: 'Revise lo escrito o busque en todas las razas.',
     action: 'Ver todos los toros',
   },
   sort: {

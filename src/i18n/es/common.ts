@@ -7,7 +7,6 @@ export const common: Translation<typeof english> = {
   close: 'Cerrar',
   done: 'Listo',
   save: 'Guardar',
-  edit: 'Editar',
   delete: 'Eliminar',
   share: 'Compartir',
   undo: 'Deshacer',

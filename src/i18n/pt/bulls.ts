@@ -40,7 +40,6 @@ export const bulls: Translation<typeof english> = {
   notInCatalog: 'Não está mais no catálogo',
   noMatches: {
     title: 'Nenhum touro encontrado',
-    message: 'Confira o que digitou ou busque em todas as raças.',
     action: 'Ver todos os touros',
   },
   sort: {

@@ -7,7 +7,6 @@ export const common: Translation<typeof english> = {
   close: 'Fechar',
   done: 'Concluir',
   save: 'Salvar',
-  edit: 'Editar',
   delete: 'Excluir',
   share: 'Compartilhar',
   undo: 'Desfazer',

@@ -3,7 +3,6 @@ import type { TFunction } from 'i18next';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-
 import type { BackupFile } from '@/src/domain/backup/file';
 
 const FIXTURE_PATH = path.join(__dirname, '../../fixtures/release-1.0.0/backup.json');
