@@ -8,7 +8,7 @@ import type { IconName } from './Icon';
 import { ListItem } from './ListItem';
 import { Touchable } from './Touchable';
 
-interface ToggleItemProps {
+export interface ToggleItemProps {
   title: string;
   subtitle?: string;
   icon?: IconName;

@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 
 import { showErrorNotice } from '@/src/hooks/notices';
 import { useDeleteOrphanedEvents } from '@/src/hooks/planCalendar';
-import { useHasReminderPermission } from '@/src/hooks/planReminders';
 import { usePlans } from '@/src/hooks/plans';
 import { usePlanText } from '@/src/hooks/planText';
+import { useHasReminderPermission } from '@/src/hooks/reminderPermission';
 import { buildReminders } from '@/src/i18n/planEvents';
 import { useServices } from '@/src/services';
 

@@ -1,14 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ActionSheet } from '@/components/ActionSheet';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
+import { MenuButton } from '@/components/MenuButton';
 import { PillButton } from '@/components/PillButton';
 import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { SPACE } from '@/constants/theme';
 import { sumStraws, type TankSummary } from '@/src/domain/tanks/inventory';
 import { useTanks } from '@/src/hooks/tanks';
 
@@ -63,12 +62,7 @@ function TankOverview(props: { tanks: TankSummary[]; onAddTank: () => void }): R
       headerActions={
         <>
           <IconButton icon="plus" label={t('tanks.addTank')} onPress={onAddTank} />
-          <IconButton
-            icon="dots-vertical"
-            label={t('common.moreActions')}
-            onPress={() => setIsMenuOpen(true)}
-            style={styles.menuButton}
-          />
+          <MenuButton onPress={() => setIsMenuOpen(true)} />
         </>
       }
     >
@@ -86,7 +80,3 @@ function TankOverview(props: { tanks: TankSummary[]; onAddTank: () => void }): R
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  menuButton: { marginRight: -SPACE.md },
-});

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getReminderTimes } from '@/src/domain/tanks/nitrogen';
 import { showErrorNotice } from '@/src/hooks/notices';
-import { useHasReminderPermission } from '@/src/hooks/planReminders';
+import { useHasReminderPermission } from '@/src/hooks/reminderPermission';
 import { useReminderTanks } from '@/src/hooks/tanks';
 import { useServices } from '@/src/services';
 

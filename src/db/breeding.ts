@@ -8,8 +8,8 @@ import {
 import type { Change } from '@/src/domain/tanks/entities';
 import type { SqlExecutor } from '@/src/services/database';
 
+import { defineTable } from './defineTable';
 import { consumeStraws, undoChange } from './tanks/changes';
-import { defineTable } from './tanks/tables';
 
 export const sireTable = defineTable('plan_sires', planSireSchema, 'update');
 export const breedingTable = defineTable('plan_breedings', breedingSchema, 'update');

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { PillButton } from '@/components/PillButton';
+import { createRowStyle } from '@/components/rowStyle';
 import { Section } from '@/components/Section';
 import { StatusBadge } from '@/components/StatusBadge';
-import { SPACE } from '@/constants/theme';
 import { createThemedStyles } from '@/src/hooks/theme';
 
 import type { ChangeGroup, ItemChange } from './changeGroups';
@@ -63,13 +63,6 @@ function ChangeRow({ change }: { change: ItemChange }): ReactElement {
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingVertical: 10,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.divider,
-  },
+  row: { ...createRowStyle(palette), paddingVertical: 10 },
   text: { flex: 1 },
 }));

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Picture } from '@/components/Picture';
+import { createRowStyle } from '@/components/rowStyle';
 import { Touchable } from '@/components/Touchable';
 import { CORNER_RADIUS, PHOTO_ASPECT_RATIO, SPACE } from '@/constants/theme';
 import type { NewsItem } from '@/contract/news';
@@ -54,15 +55,7 @@ export function NewsRow({ item, isUnread, onPress }: NewsRowProps): ReactElement
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    marginHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.divider,
-  },
+  row: { ...createRowStyle(palette), marginHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   thumbnail: { width: THUMBNAIL_WIDTH },
   iconTile: {
     aspectRatio: PHOTO_ASPECT_RATIO,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { createRowStyle } from '@/components/rowStyle';
 import { Touchable } from '@/components/Touchable';
 import { SPACE } from '@/constants/theme';
 import { getDisplayDistance } from '@/src/domain/distance';
@@ -72,15 +73,7 @@ function Distance(props: { distanceKm: number; isEstimate: boolean }): ReactElem
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    marginHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.divider,
-  },
+  row: { ...createRowStyle(palette), marginHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   text: { flex: 1 },
   match: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   distance: { alignItems: 'flex-end' },

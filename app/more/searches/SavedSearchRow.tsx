@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
+import { MenuButton } from '@/components/MenuButton';
 import { Touchable } from '@/components/Touchable';
 import { SPACE } from '@/constants/theme';
 import { getLocalizedText } from '@/contract/languages';
@@ -89,12 +89,10 @@ export function SavedSearchRow(props: SavedSearchRowProps): ReactElement {
               </View>
               {catalog && <MatchCount catalog={catalog} filter={filter} />}
             </Touchable>
-            <IconButton
-              icon="dots-vertical"
+            <MenuButton
               color="secondary"
               label={t('searches.actions', { name })}
               onPress={() => setIsMenuOpen(true)}
-              style={styles.menuButton}
             />
           </View>
         )}
@@ -139,5 +137,4 @@ const useStyles = createThemedStyles((palette) => ({
   },
   text: { flex: 1, gap: 2 },
   count: { alignItems: 'flex-end' },
-  menuButton: { marginRight: -SPACE.md },
 }));

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
-import { PillButton } from '@/components/PillButton';
 import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { useBreedings, useSires } from '@/src/hooks/breeding';
@@ -10,12 +8,12 @@ import { usePlan } from '@/src/hooks/plans';
 import { useTanks } from '@/src/hooks/tanks';
 
 import { BreedingForm } from './BreedingForm';
-import { type ScreenProps, useAppNavigation } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/types';
+import { PlanPlaceholder } from '../PlanPlaceholder';
 
 export function RecordBreedingScreen({ route }: ScreenProps<'RecordBreeding'>): ReactElement {
   const { planId } = route.params;
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const planQuery = usePlan(planId);
   const siresQuery = useSires(planId);
   const breedingsQuery = useBreedings(planId);
@@ -31,20 +29,11 @@ export function RecordBreedingScreen({ route }: ScreenProps<'RecordBreeding'>): 
       />
     );
   }
+  if (planQuery.data === null) return <PlanPlaceholder query={planQuery} />;
   const failedQuery = [siresQuery, breedingsQuery, tanksQuery].find((query) => query.isError);
   return (
     <ScreenFrame title={t('breeding.record')}>
-      {planQuery.data === null ? (
-        <EmptyState
-          icon="calendar-remove-outline"
-          title={t('planner.missing.title')}
-          message={t('planner.missing.message')}
-        >
-          <PillButton label={t('common.back')} onPress={navigation.goBack} />
-        </EmptyState>
-      ) : (
-        <QueryPlaceholder query={failedQuery ?? planQuery} />
-      )}
+      <QueryPlaceholder query={failedQuery ?? planQuery} />
     </ScreenFrame>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { createRowStyle } from '@/components/rowStyle';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Touchable } from '@/components/Touchable';
 import { SPACE } from '@/constants/theme';
@@ -56,14 +57,7 @@ export function SireRow({ sire, supply, needsStraws, onPress }: SireRowProps): R
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingVertical: 10,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.divider,
-  },
+  row: { ...createRowStyle(palette), paddingVertical: 10 },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.xs },
   text: { flexGrow: 1, flexBasis: 170 },
 }));

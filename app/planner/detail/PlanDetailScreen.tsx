@@ -1,12 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
+import { MenuButton } from '@/components/MenuButton';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { Section } from '@/components/Section';
 import { StatCards } from '@/components/StatCards';
-import { SPACE } from '@/constants/theme';
 import type { Plan } from '@/src/domain/plan';
 import { getPlanStatus } from '@/src/domain/planProgress';
 import { useCurrentTime } from '@/src/hooks/currentTime';
@@ -44,14 +42,7 @@ function PlanDetail({ plan }: { plan: Plan }): ReactElement {
     <ScreenFrame
       title={plan.name}
       subtitle={describePlan(plan, text)}
-      headerActions={
-        <IconButton
-          icon="dots-vertical"
-          label={t('common.moreActions')}
-          onPress={() => setIsMenuOpen(true)}
-          style={styles.menuButton}
-        />
-      }
+      headerActions={<MenuButton onPress={() => setIsMenuOpen(true)} />}
       footer={<PlanFooter plan={plan} calendar={calendar} />}
     >
       <ScheduleSection
@@ -82,7 +73,3 @@ function PlanDetail({ plan }: { plan: Plan }): ReactElement {
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  menuButton: { marginRight: -SPACE.md },
-});

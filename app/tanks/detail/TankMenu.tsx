@@ -1,10 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
-import { IconButton } from '@/components/IconButton';
-import { SPACE } from '@/constants/theme';
+import { MenuButton } from '@/components/MenuButton';
 import { sumStraws, type TankSummary } from '@/src/domain/tanks/inventory';
 import { useSendTank } from '@/src/hooks/backup';
 import { useDeleteTank } from '@/src/hooks/tankChanges';
@@ -59,19 +57,10 @@ export function TankMenu({ tank }: { tank: TankSummary }): ReactElement {
 
   return (
     <>
-      <IconButton
-        icon="dots-vertical"
-        label={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
-        style={styles.button}
-      />
+      <MenuButton onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ActionSheet title={tank.name} actions={actions} onClose={() => setIsOpen(false)} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { marginRight: -SPACE.md },
-});

@@ -10,7 +10,7 @@ import {
   DEFAULT_CANISTER_COUNT,
   DEFAULT_REFILL_INTERVAL_WEEKS,
   MAX_CANISTER_COUNT,
-  MAX_NAME_LENGTH,
+  MAX_TANK_LABEL_LENGTH,
   MAX_REFILL_INTERVAL_WEEKS,
   type TankSettings,
 } from '@/src/domain/tanks/entities';
@@ -75,14 +75,14 @@ function TankForm({ tank }: { tank?: TankSummary }): ReactElement {
         label={t('tanks.tankForm.name')}
         placeholder={t('tanks.tankForm.namePlaceholder')}
         errorMessage={t('tanks.tankForm.nameError')}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_TANK_LABEL_LENGTH}
       />
       <FormTextField
         control={control}
         name="location"
         label={t('tanks.tankForm.location')}
         placeholder={t('tanks.tankForm.locationPlaceholder')}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_TANK_LABEL_LENGTH}
       />
       <Controller
         control={control}

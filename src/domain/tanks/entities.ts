@@ -7,7 +7,7 @@ export const MAX_CANISTER_COUNT = 10;
 export const DEFAULT_CANISTER_COUNT = 6;
 export const MAX_REFILL_INTERVAL_WEEKS = 52;
 export const DEFAULT_REFILL_INTERVAL_WEEKS = 8;
-export const MAX_NAME_LENGTH = 40;
+export const MAX_TANK_LABEL_LENGTH = 40;
 export const MAX_CANE_LENGTH = 20;
 export const MAX_LOT_NUMBER_LENGTH = 30;
 export const MAX_NOTE_LENGTH = 500;
@@ -19,8 +19,8 @@ export const noteSchema = z.string().trim().max(MAX_NOTE_LENGTH);
 
 export const tankSchema = z.object({
   id: z.uuid(),
-  name: z.string().trim().min(1).max(MAX_NAME_LENGTH),
-  location: z.string().trim().max(MAX_NAME_LENGTH),
+  name: z.string().trim().min(1).max(MAX_TANK_LABEL_LENGTH),
+  location: z.string().trim().max(MAX_TANK_LABEL_LENGTH),
   canisterCount: canisterSchema,
   refillIntervalWeeks: z.int().min(1).max(MAX_REFILL_INTERVAL_WEEKS),
   isReminderOn: z.boolean(),

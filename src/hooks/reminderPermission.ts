@@ -7,7 +7,7 @@ import {
 
 import { useServices } from '@/src/services';
 
-const REMINDER_PERMISSION_KEY = ['planReminderPermission'];
+const REMINDER_PERMISSION_KEY = ['reminderPermission'];
 
 /** Undefined until known. Checked again on returning from the system settings. */
 export function useHasReminderPermission(): boolean | undefined {
