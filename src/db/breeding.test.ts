@@ -70,6 +70,27 @@ test('undoBreeding returns the straws and clears the record', async () => {
   expect([await readCounts(), await listBreedings()]).toEqual([[10, 10], []]);
 });
 
+test('undoBreeding keeps the count of a line that was recounted since', async () => {
+  const { phone, tanks, change, recordUses, readCounts } = await setUpPlan();
+  await recordUses(2, 3);
+  await phone.commitOperation({ type: 'recount', lineId: tanks[0]!.lineIds[0]!, count: 9 });
+
+  await undoBreeding(phone.database, change.changeId, advanceClock());
+
+  expect(await readCounts()).toEqual([9, 10]);
+});
+
+test('undoBreeding returns the straws after a recount that was undone', async () => {
+  const { phone, tanks, change, recordUses, readCounts } = await setUpPlan();
+  await recordUses(2, 3);
+  const lineId = tanks[0]!.lineIds[0]!;
+  await phone.undoOperation(await phone.commitOperation({ type: 'recount', lineId, count: 9 }));
+
+  await undoBreeding(phone.database, change.changeId, advanceClock());
+
+  expect(await readCounts()).toEqual([10, 10]);
+});
+
 test('an undo in the tank’s history clears the record', async () => {
   const { phone, change, recordUses, listBreedings } = await setUpPlan();
   await recordUses(2, 3);
@@ -86,6 +107,16 @@ test('the record outlives its tanks', async () => {
   for (const { tankId } of tanks) await deleteTank(phone.database, tankId);
 
   expect(await listBreedings()).toMatchObject([{ strawCount: 5, isInHistory: false }]);
+});
+
+test('a record undone in the tank’s history stays cleared after its tanks are deleted', async () => {
+  const { phone, tanks, change, recordUses, listBreedings } = await setUpPlan();
+  await recordUses(2, 3);
+  await phone.undoOperation(change.changeId);
+
+  for (const { tankId } of tanks) await deleteTank(phone.database, tankId);
+
+  expect(await listBreedings()).toEqual([]);
 });
 
 test('deleting the plan leaves the straws subtracted', async () => {

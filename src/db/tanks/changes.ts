@@ -7,7 +7,7 @@ import { InventoryRefusalError } from '@/src/domain/tanks/refusal';
 import type { SqlExecutor } from '@/src/services/database';
 
 import { applyEntry, type EntryDetails, getLine, recordEntry } from './entries';
-import { readChange } from './history';
+import { hasLaterRecount, readChange } from './history';
 import { lineTable } from './tables';
 import { getTank } from './tanks';
 
@@ -185,5 +185,10 @@ export async function undoChange(
     const removedAt = entry.isLineCreated && line.straws === entry.delta ? occurredAt : null;
     const restoredLine = reviseLine(line, { canister, cane, removedAt }, occurredAt);
     await applyEntry(transaction, restoredLine, createReversal(entry, occurredAt));
+    // A recount has already corrected a wrong use, so returning its straws would count them twice.
+    if (entry.kind === 'use' && (await hasLaterRecount(transaction, entry))) {
+      const change = { changeId: randomUUID(), occurredAt, note: '', planId: null };
+      await recountStraws(transaction, change, { lineId: line.id, count: line.straws });
+    }
   }
 }

@@ -5,6 +5,9 @@ import type { SqlExecutor } from '@/src/services/database';
 import { historyTable } from './tables';
 
 const NEWEST_FIRST = 'ORDER BY occurred_at DESC, sequence DESC';
+const IS_IN_EFFECT = `reversed_entry_id IS NULL AND NOT EXISTS (
+  SELECT 1 FROM inventory_history AS reversal WHERE reversal.reversed_entry_id = inventory_history.id
+)`;
 
 /** Returns the entries of a change, in all tanks, in the order they were written. */
 export function readChange(executor: SqlExecutor, changeId: string): Promise<HistoryEntry[]> {
@@ -43,11 +46,21 @@ export async function readLatestUndoableEntry(
 ): Promise<HistoryEntry | null> {
   const [entry] = await historyTable.read(
     executor,
-    `WHERE tank_id = ? AND reversed_entry_id IS NULL AND NOT EXISTS (
-       SELECT 1 FROM inventory_history AS reversal
-       WHERE reversal.reversed_entry_id = inventory_history.id
-     ) ${NEWEST_FIRST} LIMIT 1`,
+    `WHERE tank_id = ? AND ${IS_IN_EFFECT} ${NEWEST_FIRST} LIMIT 1`,
     [tankId],
   );
   return entry ?? null;
+}
+
+/** True when the line of `entry` has a later recount that is neither an undo nor undone. */
+export async function hasLaterRecount(
+  executor: SqlExecutor,
+  entry: HistoryEntry,
+): Promise<boolean> {
+  const recounts = await historyTable.read(
+    executor,
+    `WHERE line_id = ? AND kind = 'recount' AND occurred_at > ? AND ${IS_IN_EFFECT} LIMIT 1`,
+    [entry.lineId, entry.occurredAt],
+  );
+  return recounts.length > 0;
 }

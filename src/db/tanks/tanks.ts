@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import type { InventoryLine, NitrogenFill, Tank, TankSettings } from '@/src/domain/tanks/entities';
 import { getHighestCanister, type TankSummary } from '@/src/domain/tanks/inventory';
 import { InventoryRefusalError } from '@/src/domain/tanks/refusal';
@@ -29,6 +31,12 @@ export function readTankLines(executor: SqlExecutor, tankId: string): Promise<In
   return lineTable.read(executor, 'WHERE tank_id = ? AND removed_at IS NULL', [tankId]);
 }
 
+/** Leaves out `isReminderOn`, which a merge never takes from another phone. */
+function getSharedSettings(settings: TankSettings): Omit<TankSettings, 'isReminderOn'> {
+  const { name, location, canisterCount, refillIntervalWeeks } = settings;
+  return { name, location, canisterCount, refillIntervalWeeks };
+}
+
 /** Creates the tank, or replaces its settings if `tankId` exists. */
 export async function saveTank(
   transaction: SqlExecutor,
@@ -45,11 +53,23 @@ export async function saveTank(
   }
   const [storedTank] = await tankTable.read(transaction, 'WHERE id = ?', [tankId]);
   const createdAt = storedTank?.createdAt ?? savedAt;
-  await tankTable.write(transaction, [{ ...settings, id: tankId, createdAt, updatedAt: savedAt }]);
+  const isUnchanged =
+    storedTank && isEqual(getSharedSettings(storedTank), getSharedSettings(settings));
+  const updatedAt = isUnchanged ? storedTank.updatedAt : savedAt;
+  await tankTable.write(transaction, [{ ...settings, id: tankId, createdAt, updatedAt }]);
 }
 
 /** Also deletes the tank's lines, history and fills. */
 export async function deleteTank(transaction: SqlExecutor, tankId: string): Promise<void> {
+  // Only the history marks these breedings as undone, so they must not outlive it.
+  await transaction.run(
+    `DELETE FROM plan_breedings WHERE id IN (
+       SELECT entry.change_id FROM inventory_history AS entry
+       JOIN inventory_history AS reversal ON reversal.reversed_entry_id = entry.id
+       WHERE entry.tank_id = ?
+     )`,
+    [tankId],
+  );
   await transaction.run('DELETE FROM tanks WHERE id = ?', [tankId]);
 }
 

@@ -47,7 +47,8 @@ export const breeding = {
   },
   undo: {
     title: 'Undo this breeding?',
-    message: 'Its straws go back to the canes they came from.',
+    message:
+      'Its straws go back to the canes they came from. A cane that was recounted since keeps its count.',
     recordOnly: 'It is removed from this plan. No tank on this phone changes.',
     confirm: 'Undo breeding',
   },

@@ -50,7 +50,8 @@ export const breeding: Translation<typeof english> = {
   },
   undo: {
     title: '¿Deshacer este servicio?',
-    message: 'Sus pajillas vuelven a los bastones de donde salieron.',
+    message:
+      'Sus pajillas vuelven a los bastones de donde salieron. Un bastón que se recontó después conserva su cantidad.',
     recordOnly: 'Se quita de este plan. No cambia ningún termo de este teléfono.',
     confirm: 'Deshacer servicio',
   },

@@ -50,7 +50,8 @@ export const breeding: Translation<typeof english> = {
   },
   undo: {
     title: 'Desfazer esta IA?',
-    message: 'As palhetas voltam para os racks de onde saíram.',
+    message:
+      'As palhetas voltam para os racks de onde saíram. Um rack recontado depois mantém a sua contagem.',
     recordOnly: 'Ela é removida deste plano. Nenhum botijão deste celular muda.',
     confirm: 'Desfazer IA',
   },
