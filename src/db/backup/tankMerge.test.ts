@@ -128,6 +128,25 @@ describe('recounts', () => {
     expect(await listRecounts()).toEqual([2]);
   });
 
+  test('asks for one on both ends of a move that included the other phone’s use', async () => {
+    const { owner, technician, tankId, lineId, listRecounts } = await shareTank();
+    const target = { tankId, canister: 5, cane: 'B' };
+    await owner.commitOperation({ type: 'move', lineId, count: 10, target });
+    await technician.commitOperation({ type: 'use', lineId, count: 3 });
+
+    expect(await listRecounts()).toEqual([-3, 10]);
+  });
+
+  test('asks for one when a use that the other phone’s recount corrected is undone', async () => {
+    const { owner, technician, lineId, exportTank, listRecounts } = await shareTank();
+    const changeId = await technician.commitOperation({ type: 'use', lineId, count: 3 });
+    await owner.importFile(await exportTank());
+    await owner.commitOperation({ type: 'recount', lineId, count: 10 });
+    await technician.undoOperation(changeId);
+
+    expect(await listRecounts()).toEqual([13]);
+  });
+
   async function overdrawLine() {
     const context = await shareTank();
     await context.owner.commitOperation({ type: 'use', lineId: context.lineId, count: 7 });
@@ -250,6 +269,22 @@ describe('details', () => {
     await owner.importFile(await exportTank());
 
     expect((await owner.readData()).tanks[0]!.isReminderOn).toBe(false);
+  });
+
+  test('keeps a new refill interval although the other phone set its reminder later', async () => {
+    const { owner, technician, tankId, exportTank } = await shareTank();
+    const settings = buildTankSettings();
+    await saveTank(owner.database, tankId, { ...settings, refillIntervalWeeks: 4 }, advanceClock());
+    await saveTank(
+      technician.database,
+      tankId,
+      { ...settings, isReminderOn: true },
+      advanceClock(),
+    );
+
+    await owner.importFile(await exportTank());
+
+    expect((await owner.readData()).tanks).toMatchObject([{ refillIntervalWeeks: 4 }]);
   });
 
   test('merges nitrogen fills and their removal', async () => {

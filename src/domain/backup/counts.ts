@@ -26,10 +26,13 @@ export function findOverlappingLineIds(
   entries: HistoryEntry[],
   unknownEntries: HistoryEntry[],
 ): string[] {
+  const unknownIds = new Set(unknownEntries.map((entry) => entry.id));
   const firstTimes = new Map<string, string>();
-  for (const { lineId, occurredAt } of unknownEntries) {
+  for (const { lineId, occurredAt, reversedEntryId } of unknownEntries) {
+    // Undoing an entry that both sides have corrects the past, so it sorts before any recount.
+    const time = reversedEntryId !== null && !unknownIds.has(reversedEntryId) ? '' : occurredAt;
     const firstTime = firstTimes.get(lineId);
-    if (firstTime === undefined || occurredAt < firstTime) firstTimes.set(lineId, occurredAt);
+    if (firstTime === undefined || time < firstTime) firstTimes.set(lineId, time);
   }
   return entries
     .filter(({ kind }) => kind === 'recount' || kind === 'remove')

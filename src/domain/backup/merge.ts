@@ -1,4 +1,9 @@
-import { findOverlappingLineIds, listRecountRequests, type RecountRequest } from './counts';
+import {
+  findOverlappingLineIds,
+  listRecountRequests,
+  type RecountRequest,
+  sumHistoryByLine,
+} from './counts';
 import type { BackupFile } from './file';
 import { type Proposal, proposeReplacement } from './proposal';
 import { indexByKey, subtractRecords, type UserData } from './userData';
@@ -35,16 +40,33 @@ function mergeByUpdateTime<Item extends Tank | InventoryLine | NitrogenFill>(
   return [...recordsById.values()];
 }
 
+/** Leaves out each undo and the entry that it reverses. */
+function listEntriesInEffect(entries: HistoryEntry[]): HistoryEntry[] {
+  const undoneIds = new Set(entries.map((entry) => entry.reversedEntryId));
+  return entries.filter(({ id, reversedEntryId }) => !reversedEntryId && !undoneIds.has(id));
+}
+
+/**
+ * A move that leaves its source below 0 included straws that the other phone had used. Returns the
+ * lines that received such a move among `newEntries`, the entries that only one phone has.
+ */
+function findOverfilledLineIds(history: HistoryEntry[], newEntries: HistoryEntry[]): string[] {
+  const sums = sumHistoryByLine(history);
+  const entries = listEntriesInEffect(newEntries);
+  const overdrawnChangeIds = new Set(
+    entries
+      .filter(({ kind, lineId }) => kind === 'moveOut' && (sums.get(lineId) ?? 0) < 0)
+      .map((entry) => entry.changeId),
+  );
+  return entries
+    .filter(({ kind, changeId }) => kind === 'moveIn' && overdrawnChangeIds.has(changeId))
+    .map((entry) => entry.lineId);
+}
+
 /** Returns the lines used for a plan whose breeding both phones recorded, perhaps the same one. */
 function findRepeatedBreedingLineIds(left: HistoryEntry[], right: HistoryEntry[]): string[] {
-  const listBreedingEntries = (entries: HistoryEntry[]): HistoryEntry[] => {
-    const undoneIds = new Set(entries.map((entry) => entry.reversedEntryId));
-    return entries.filter(
-      ({ id, planId, reversedEntryId }) => planId && !reversedEntryId && !undoneIds.has(id),
-    );
-  };
-  const leftEntries = listBreedingEntries(left);
-  const rightEntries = listBreedingEntries(right);
+  const leftEntries = listEntriesInEffect(left).filter((entry) => entry.planId);
+  const rightEntries = listEntriesInEffect(right).filter((entry) => entry.planId);
   const leftPlanIds = new Set(leftEntries.map((entry) => entry.planId));
   const rightPlanIds = new Set(rightEntries.map((entry) => entry.planId));
   return [...leftEntries, ...rightEntries]
@@ -69,6 +91,7 @@ function proposeTankMerge(local: UserData, file: UserData): Proposal {
     ...findOverlappingLineIds(localEntries, fileEntries),
     ...findOverlappingLineIds(fileEntries, localEntries),
     ...findRepeatedBreedingLineIds(localEntries, fileEntries),
+    ...findOverfilledLineIds(target.history, [...localEntries, ...fileEntries]),
   ]);
   const lineIndexes = [indexByKey(local.lines), indexByKey(file.lines)];
   const isRemovedOnBoth = ({ line }: RecountRequest): boolean =>
