@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 import { localDateTimeSchema } from './localTime';
@@ -55,6 +56,23 @@ export const planSchema = z
 
 export type Plan = z.infer<typeof planSchema>;
 export type PlanStatus = Plan['status'];
+
+/**
+ * Validates `changes` applied to `storedPlan`, or to the defaults of a new plan. An import compares
+ * `updatedAt` and never takes `hasReminders`, so that field alone does not make the plan newer.
+ */
+export function revisePlan(
+  storedPlan: Plan | null,
+  changes: Partial<Plan>,
+  revisedAt: string,
+): Plan {
+  const plan = planSchema.parse({
+    ...(storedPlan ?? { status: 'draft', hasReminders: false, updatedAt: revisedAt }),
+    ...changes,
+  });
+  const isUnchanged = isEqual(plan, { ...storedPlan, hasReminders: plan.hasReminders });
+  return isUnchanged ? plan : { ...plan, updatedAt: revisedAt };
+}
 
 export function isBreedingStep({ protocol }: Schedule, step: PlanStep): boolean {
   return step.protocolStepIndex === findBreedingStepIndex(protocol.steps);

@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { deletePlan, readPlan, readPlans, upsertPlan } from '@/src/db/plans';
-import { type Plan, planSchema } from '@/src/domain/plan';
+import { type Plan, revisePlan } from '@/src/domain/plan';
 
 import { useDatabases } from './databases';
 
@@ -40,12 +40,7 @@ export function useSavePlan(): UseMutationResult<void, Error, PlanChanges> {
     mutationFn: (changes) =>
       userDatabase.runTransaction(async (transaction) => {
         const storedPlan = await readPlan(transaction, changes.id);
-        const plan = planSchema.parse({
-          ...(storedPlan ?? { status: 'draft', hasReminders: false }),
-          ...changes,
-          updatedAt: new Date().toISOString(),
-        });
-        await upsertPlan(transaction, plan);
+        await upsertPlan(transaction, revisePlan(storedPlan, changes, new Date().toISOString()));
       }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: PLANS_KEY }),
   });

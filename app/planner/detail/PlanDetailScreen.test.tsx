@@ -207,3 +207,9 @@ test('shares a calendar file', async () => {
     expect(services.sharing.getSharedFiles()[0]?.uri).toMatch(/spring-cows\.ics$/),
   );
 });
+
+test('turning reminders on keeps updatedAt, so a sent copy does not look newer', async () => {
+  const { userDatabase } = await renderPlanWithReminders();
+
+  expect(await readPlans(userDatabase)).toEqual([{ ...plan, hasReminders: true }]);
+});
