@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import { deleteSavedSearch, readSavedSearches, writeSavedSearch } from '@/src/db/savedSearches';
 import type { SavedSearch, SavedSearchDraft } from '@/src/domain/savedSearch';
@@ -31,13 +32,12 @@ function useSavedSearchMutation<Input>(
   });
 }
 
-function insertDraft(transaction: SqlExecutor, draft: SavedSearchDraft): Promise<void> {
-  const createdAt = new Date().toISOString();
-  return writeSavedSearch(transaction, { ...draft, id: randomUUID(), createdAt });
-}
-
+/** Saves one search per mounted form, so a double tap counts once. */
 export function useCreateSavedSearch(): UseMutationResult<void, Error, SavedSearchDraft> {
-  return useSavedSearchMutation(insertDraft);
+  const [id] = useState(() => randomUUID());
+  return useSavedSearchMutation((transaction, draft: SavedSearchDraft) =>
+    writeSavedSearch(transaction, { ...draft, id, createdAt: new Date().toISOString() }),
+  );
 }
 
 /** Stores a renamed search, or restores a deleted one. */

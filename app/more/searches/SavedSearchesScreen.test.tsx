@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { readSavedSearches, writeSavedSearch } from '@/src/db/savedSearches';
 import { buildRange, buildSavedSearch } from '@/tests/factories/savedSearch';
+import { enterMinCalvingEase } from '@/tests/support/filterSheet';
 import {
   enterText,
   getListedBullNames,
@@ -120,4 +121,18 @@ test('undo restores a deleted search', async () => {
 
   await screen.findByText('Heifer bulls');
   expect(await readSavedSearches(userDatabase)).toEqual([SEARCH]);
+});
+
+test('a double tap on Save stores one search', async () => {
+  const { userDatabase } = await renderApp();
+  await enterMinCalvingEase('13');
+  await pressButton('Save search');
+  await enterText('Name', 'Heifer bulls');
+
+  const saveButton = screen.getByRole('button', { name: 'Save' });
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+
+  await screen.findByRole('button', { name: 'Clear filters' });
+  expect(await readSavedSearches(userDatabase)).toHaveLength(1);
 });
