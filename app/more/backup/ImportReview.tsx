@@ -25,7 +25,7 @@ function getAction({ source }: ImportPreview): 'import' | 'undo' | 'redo' {
 }
 
 export function ImportReview({ preview }: { preview: ImportPreview }): ReactElement {
-  const { source, scope, name, recountRequests, discardsLaterChanges } = preview;
+  const { source, scope, name, recountRequests, discardsLocalChanges } = preview;
   const { t } = useTranslation();
   const text = usePlanText();
   const navigation = useAppNavigation();
@@ -38,8 +38,8 @@ export function ImportReview({ preview }: { preview: ImportPreview }): ReactElem
   const action = getAction(preview);
   const actionLabel = t(`backup.actions.${action}.${scope.kind}`);
   const counts = parseRecounts(countTexts);
-  const laterChangesMessage = t(
-    `backup.laterChanges.${action === 'import' ? (scope.kind === 'plan' ? 'plan' : 'all') : 'undo'}`,
+  const localChangesMessage = t(
+    `backup.localChanges.${action === 'import' ? (scope.kind === 'plan' ? 'plan' : 'all') : 'undo'}`,
   );
   const otherTankNames = scope.kind === 'tank' ? listOtherTankNames(preview.diff) : [];
   const sourceTime = 'file' in source ? source.file.createdAt : source.record.appliedAt;
@@ -63,11 +63,11 @@ export function ImportReview({ preview }: { preview: ImportPreview }): ReactElem
       return showErrorNotice(t('backup.recount.missing'));
     }
     const isConfirmed =
-      !discardsLaterChanges ||
+      !discardsLocalChanges ||
       (await requestConfirmation({
-        title: t('backup.laterChanges.title'),
-        message: laterChangesMessage,
-        confirmLabel: t('backup.laterChanges.confirm'),
+        title: t('backup.localChanges.title'),
+        message: localChangesMessage,
+        confirmLabel: t('backup.localChanges.confirm'),
         isDestructive: true,
       }));
     if (isConfirmed) applyImport.mutate({ source, counts }, { onSuccess: finishImport });
@@ -91,8 +91,8 @@ export function ImportReview({ preview }: { preview: ImportPreview }): ReactElem
       <AppText variant="detail" color="secondary">
         {action === 'import' ? t(`backup.effects.${scope.kind}`) : t(`backup.effects.${action}`)}
       </AppText>
-      {discardsLaterChanges && (
-        <NoticeBar isError icon="alert-circle-outline" message={laterChangesMessage} />
+      {discardsLocalChanges && (
+        <NoticeBar isError icon="alert-circle-outline" message={localChangesMessage} />
       )}
       {recountRequests.length > 0 && (
         <RecountFields

@@ -131,6 +131,7 @@ describe('restoring', () => {
     await pickFile(await (await openPhone()).exportFile());
 
     await pressButton('Restore backup');
+    await pressButton('Replace');
 
     await waitFor(() => expect(services.calendar.getEvents()).toEqual([]));
   });
@@ -191,7 +192,7 @@ describe('importing', () => {
     await pickFile(await sender.exportFile({ kind: 'plan', id: plan.id }));
 
     await pressButton('Import plan');
-    await screen.findByText('Replace newer changes?');
+    await screen.findByText('Replace your changes?');
     expect((await phone.readData()).plans).toMatchObject([{ headCount: 70 }]);
     await pressButton('Replace');
 

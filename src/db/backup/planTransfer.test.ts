@@ -61,7 +61,7 @@ test('a newer file needs no confirmation', async () => {
   const { owner, technician, scope, editPlan } = await sharePlan();
   await editPlan(technician, { headCount: 75 });
 
-  expect((await owner.previewFile(await technician.exportFile(scope))).discardsLaterChanges).toBe(
+  expect((await owner.previewFile(await technician.exportFile(scope))).discardsLocalChanges).toBe(
     false,
   );
 });
@@ -71,7 +71,7 @@ test('a local copy that changed later needs a confirmation', async () => {
   await editPlan(technician, { headCount: 75 });
   await editPlan(owner, { headCount: 70 });
 
-  expect((await owner.previewFile(await technician.exportFile(scope))).discardsLaterChanges).toBe(
+  expect((await owner.previewFile(await technician.exportFile(scope))).discardsLocalChanges).toBe(
     true,
   );
 });
@@ -80,7 +80,7 @@ test('a sire added later counts as a later change', async () => {
   const { owner, technician, planId, scope } = await sharePlan();
   await saveSire(owner.database, buildSire({ planId }), advanceClock());
 
-  expect((await owner.previewFile(await technician.exportFile(scope))).discardsLaterChanges).toBe(
+  expect((await owner.previewFile(await technician.exportFile(scope))).discardsLocalChanges).toBe(
     true,
   );
 });

@@ -95,7 +95,26 @@ test('a preview reports work done after the backup', async () => {
   const text = await phone.exportFile();
   await phone.commitOperation({ type: 'use', lineId: landmarkLineId, count: 1 });
 
-  expect((await phone.previewFile(text)).discardsLaterChanges).toBe(true);
+  expect((await phone.previewFile(text)).discardsLocalChanges).toBe(true);
+});
+
+test('a preview reports earlier work that another phone’s backup lacks', async () => {
+  const { phone, landmarkLineId } = await openFilledPhone();
+  const otherPhone = await openPhone();
+  await otherPhone.importFile(await phone.exportFile());
+  await phone.commitOperation({ type: 'use', lineId: landmarkLineId, count: 1 });
+
+  const preview = await phone.previewFile(await otherPhone.exportFile());
+
+  expect(preview.discardsLocalChanges).toBe(true);
+});
+
+test('a preview reports a favorite’s note that was written after the backup', async () => {
+  const { phone } = await openFilledPhone();
+  const text = await phone.exportFile();
+  await updateFavoriteNote(phone.database, (await phone.readData()).favorites[0]!.bullId, 'Lame');
+
+  expect((await phone.previewFile(text)).discardsLocalChanges).toBe(true);
 });
 
 test('a restored plan keeps its local event ids and has an outdated calendar', async () => {
@@ -174,7 +193,7 @@ describe('undo', () => {
     const favorite = buildFavorite({ bullId: 'later', addedAt: advanceClock() });
     await insertFavorite(phone.database, favorite);
 
-    expect((await phone.previewUndo()).discardsLaterChanges).toBe(false);
+    expect((await phone.previewUndo()).discardsLocalChanges).toBe(false);
     await phone.undoImport();
 
     expect(await phone.readData()).toEqual({ ...EMPTY_USER_DATA, favorites: [favorite] });
@@ -199,7 +218,7 @@ describe('undo', () => {
     await phone.commitOperation({ type: 'use', lineId, count: 2 });
     const laterData = await phone.readData();
 
-    expect((await phone.previewUndo()).discardsLaterChanges).toBe(true);
+    expect((await phone.previewUndo()).discardsLocalChanges).toBe(true);
     await phone.undoImport();
     await phone.undoImport();
 

@@ -70,3 +70,10 @@ export function discardsChangesAfter(diff: UserDataDiff, instant: string): boole
     ),
   );
 }
+
+/** True when `diff` removes or overwrites any record other than a setting. */
+export function discardsRecords({ removed, changedFrom }: UserDataDiff): boolean {
+  return COLLECTIONS.some(
+    (name) => name !== 'settings' && removed[name].length + changedFrom[name].length > 0,
+  );
+}

@@ -1,5 +1,5 @@
 import { recomputeCounts, type RecountRequest } from './counts';
-import { diffUserData, discardsChangesAfter, type UserDataDiff } from './diff';
+import { diffUserData, discardsChangesAfter, discardsRecords, type UserDataDiff } from './diff';
 import type { BackupFile } from './file';
 import type { Proposal } from './proposal';
 import type { ImportRecord } from './undo';
@@ -17,8 +17,8 @@ export interface ImportPreview {
   target: UserData;
   diff: UserDataDiff;
   recountRequests: RecountRequest[];
-  /** True when applying loses work that is newer than the source. */
-  discardsLaterChanges: boolean;
+  /** True when applying loses work that the source does not have. */
+  discardsLocalChanges: boolean;
 }
 
 export function getSourceScope(source: ImportSource): DataScope {
@@ -29,13 +29,14 @@ export function getSourceName(source: ImportSource): string {
   return 'file' in source ? getScopeName(source.file.scope, source.file.data) : source.record.name;
 }
 
-function discardsLaterChanges(source: ImportSource, diff: UserDataDiff): boolean {
+function discardsLocalChanges(source: ImportSource, diff: UserDataDiff): boolean {
   if ('record' in source) return discardsChangesAfter(diff, source.record.appliedAt);
-  const { scope, createdAt, data } = source.file;
+  const { scope, data } = source.file;
   // A tank merge keeps the later version of everything.
   if (scope.kind === 'tank') return false;
   const filePlan = scope.kind === 'plan' ? data.plans[0] : undefined;
-  return discardsChangesAfter(diff, filePlan?.updatedAt ?? createdAt);
+  // A backup can come from another phone, so its date says nothing of what it lacks.
+  return filePlan ? discardsChangesAfter(diff, filePlan.updatedAt) : discardsRecords(diff);
 }
 
 export function buildPreview(
@@ -56,7 +57,7 @@ export function buildPreview(
     target,
     diff,
     recountRequests: proposal.recountRequests,
-    discardsLaterChanges: discardsLaterChanges(source, diff),
+    discardsLocalChanges: discardsLocalChanges(source, diff),
   };
 }
 

@@ -71,9 +71,9 @@ export const backup = {
   undone: 'Changes undone',
   replacesUndo:
     'Only the latest restore or import can be undone. After this one, the previous one is final.',
-  laterChanges: {
-    title: 'Replace newer changes?',
-    all: 'This phone has changes made after this backup. Restoring replaces them.',
+  localChanges: {
+    title: 'Replace your changes?',
+    all: 'This phone has data that is not in this backup. Restoring replaces or removes it.',
     plan: 'The plan on this phone was changed later than the one in the file. Importing replaces it.',
     undo: 'You have changed some of these since. Those changes are replaced too.',
     confirm: 'Replace',

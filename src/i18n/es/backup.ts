@@ -74,9 +74,9 @@ export const backup: Translation<typeof english> = {
   undone: 'Cambios deshechos',
   replacesUndo:
     'Solo se puede deshacer la última restauración o importación. Después de esta, la anterior queda definitiva.',
-  laterChanges: {
-    title: '¿Reemplazar cambios más recientes?',
-    all: 'Este teléfono tiene cambios posteriores a este respaldo. Al restaurar se reemplazan.',
+  localChanges: {
+    title: '¿Reemplazar sus cambios?',
+    all: 'Este teléfono tiene datos que no están en este respaldo. Al restaurar se reemplazan o se eliminan.',
     plan: 'El plan de este teléfono se modificó después que el del archivo. Al importar se reemplaza.',
     undo: 'Desde entonces modificó parte de esto. Esos cambios también se reemplazan.',
     confirm: 'Reemplazar',

@@ -74,9 +74,9 @@ export const backup: Translation<typeof english> = {
   undone: 'Alterações desfeitas',
   replacesUndo:
     'Só a última restauração ou importação pode ser desfeita. Depois desta, a anterior fica definitiva.',
-  laterChanges: {
-    title: 'Substituir alterações mais recentes?',
-    all: 'Este celular tem alterações feitas depois deste backup. A restauração as substitui.',
+  localChanges: {
+    title: 'Substituir suas alterações?',
+    all: 'Este celular tem dados que não estão neste backup. A restauração os substitui ou remove.',
     plan: 'O plano deste celular foi alterado depois do que está no arquivo. A importação o substitui.',
     undo: 'Você alterou parte disto desde então. Essas alterações também são substituídas.',
     confirm: 'Substituir',
