@@ -1,4 +1,5 @@
 import { buildBull } from '@/tests/factories/catalog';
+import { buildNewsItem } from '@/tests/factories/news';
 
 import { getMediaType, getOfflinePictureUrls, getStoredPictureName } from './media';
 
@@ -36,10 +37,17 @@ test('offline pictures are all thumbnails, then the photos of favorites', () => 
   const other = buildBull({ name: 'Other', thumbnailUrl: '/b.webp', photoUrls: ['/b1.jpg'] });
   const bulls = [favorite, other, buildBull({ name: 'No photo' })];
 
-  expect(getOfflinePictureUrls(bulls, [favorite])).toEqual([
+  expect(getOfflinePictureUrls(bulls, [favorite], [])).toEqual([
     '/a1.jpg',
     '/b.webp',
     '/a2.jpg',
     '/a3.jpg',
   ]);
+});
+
+test('getOfflinePictureUrls keeps the first 20 news pictures', () => {
+  const imageUrls = Array.from({ length: 25 }, (_, index) => `/news-${index}.jpg`);
+  const newsItems = [null, ...imageUrls].map((imageUrl) => buildNewsItem({ imageUrl }));
+
+  expect(getOfflinePictureUrls([], [], newsItems)).toEqual(imageUrls.slice(0, 20));
 });

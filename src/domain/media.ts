@@ -1,4 +1,5 @@
 import type { Bull } from '@/contract/catalog';
+import type { NewsItem } from '@/contract/news';
 
 import { getThumbnailUrl } from './catalog';
 
@@ -25,6 +26,7 @@ const MEDIA_TYPES: Record<MediaKind, [MediaType, ...MediaType[]]> = {
 };
 
 const MAX_BASE_NAME_LENGTH = 64;
+const MAX_NEWS_PICTURE_COUNT = 20;
 
 function getUrlFileName(url: string): string {
   return url.replace(/[?#].*/, '').replace(/.*\//, '');
@@ -53,12 +55,20 @@ export function getStoredPictureName(url: string): string {
   return `${baseName}-${hashText(url)}.${getMediaType(url, 'picture').extension}`;
 }
 
-/** Returns every thumbnail URL, then the photo URLs of the favorites, without duplicates. */
-export function getOfflinePictureUrls(bulls: Bull[], favoriteBulls: Bull[]): string[] {
+/**
+ * Returns the URLs of every thumbnail, the favorites' photos and the latest news pictures, in that
+ * order and without duplicates. `newsItems` is sorted newest first.
+ */
+export function getOfflinePictureUrls(
+  bulls: Bull[],
+  favoriteBulls: Bull[],
+  newsItems: NewsItem[],
+): string[] {
   return [
     ...new Set([
       ...bulls.flatMap((bull) => getThumbnailUrl(bull) ?? []),
       ...favoriteBulls.flatMap((bull) => [...bull.photoUrls, ...bull.progenyPhotoUrls]),
+      ...newsItems.flatMap((item) => item.imageUrl ?? []).slice(0, MAX_NEWS_PICTURE_COUNT),
     ]),
   ];
 }

@@ -17,6 +17,7 @@ import { type PictureProgress, syncPictures } from '@/src/sync/syncPictures';
 
 import { useCatalog } from './catalog';
 import { useFavorites } from './favorites';
+import { useStoredNews } from './news';
 
 const STORED_PICTURES_KEY = ['storedPictures'];
 
@@ -56,14 +57,19 @@ export function usePictureUri(url: string | null | undefined): string | undefine
   return storedUri ?? resolveUrl(serverUrl, url);
 }
 
-/** Returns the pictures to keep in app storage, or null until the catalog and favorites are read. */
+/** Returns the pictures to keep in app storage, or null until their sources are read. */
 function useOfflinePictureUrls(): string[] | null {
   const { data: catalog } = useCatalog();
   const { data: favorites } = useFavorites();
+  const newsItems = useStoredNews();
   return useMemo(() => {
-    if (!catalog || !favorites) return null;
-    return getOfflinePictureUrls(catalog.bulls, partitionFavorites(favorites, catalog).bulls);
-  }, [catalog, favorites]);
+    if (!catalog || !favorites || !newsItems) return null;
+    return getOfflinePictureUrls(
+      catalog.bulls,
+      partitionFavorites(favorites, catalog).bulls,
+      newsItems,
+    );
+  }, [catalog, favorites, newsItems]);
 }
 
 interface PictureUsage {
@@ -89,7 +95,7 @@ export function usePictureUsage(): PictureUsage | null {
 
 /**
  * Returns a function that runs `syncPictures` until `controller` aborts.
- * Its identity changes with the catalog and the favorites.
+ * Its identity changes with the catalog, the favorites and the news.
  */
 export function useSyncPictures(): (controller: AbortController) => Promise<number> {
   const { serverUrl, files } = useServices();

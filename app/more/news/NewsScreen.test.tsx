@@ -3,6 +3,7 @@ import { RefreshControl } from 'react-native';
 
 import type { NewsItem } from '@/contract/news';
 import { buildNewsItem } from '@/tests/factories/news';
+import { startMediaServer } from '@/tests/support/mediaServer';
 import {
   getListedTexts,
   openTab,
@@ -110,4 +111,18 @@ test.each([
 
   expect(await screen.findByText(/^No connection. Last updated/)).toBeOnTheScreen();
   expect(getListedTexts('news-title')).toEqual([NEWER_ITEM.title]);
+});
+
+test('the picture of an unopened item is stored for offline use', async () => {
+  const imageUrl = (await startMediaServer())('school.jpg');
+
+  const { services } = await renderApp({
+    prepare: ({ server }) => server.setNews([{ ...OLDER_ITEM, imageUrl }]),
+  });
+
+  await waitFor(async () =>
+    expect(await services.files.listFiles('pictures')).toEqual([
+      expect.objectContaining({ name: expect.stringMatching(/^school-/) }),
+    ]),
+  );
 });

@@ -34,7 +34,8 @@ export const media = {
     stored: 'Saved on this phone',
     size: 'Storage used',
     countOfTotal: '{{doneCount, number}} of {{totalCount, number}}',
-    explanation: 'Every thumbnail and your favorites’ photos are saved automatically on Wi-Fi.',
+    explanation:
+      'Every thumbnail, your favorites’ photos and the latest news pictures are saved automatically on Wi-Fi.',
     download: 'Download pictures now',
     downloading: 'Downloading pictures',
     connect: 'Connect to download the missing pictures.',

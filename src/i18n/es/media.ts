@@ -37,7 +37,8 @@ export const media: Translation<typeof english> = {
     stored: 'En este teléfono',
     size: 'Espacio usado',
     countOfTotal: '{{doneCount, number}} de {{totalCount, number}}',
-    explanation: 'Las miniaturas y las fotos de sus favoritos se guardan solas con Wi-Fi.',
+    explanation:
+      'Las miniaturas y las fotos de sus favoritos y de las últimas noticias se guardan solas con Wi-Fi.',
     download: 'Descargar fotos ahora',
     downloading: 'Descargando fotos',
     connect: 'Conéctese para descargar las fotos que faltan.',

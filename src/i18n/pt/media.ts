@@ -37,7 +37,8 @@ export const media: Translation<typeof english> = {
     stored: 'Neste celular',
     size: 'Espaço usado',
     countOfTotal: '{{doneCount, number}} de {{totalCount, number}}',
-    explanation: 'As miniaturas e as fotos dos seus favoritos são salvas automaticamente no Wi-Fi.',
+    explanation:
+      'As miniaturas e as fotos dos seus favoritos e das últimas notícias são salvas automaticamente no Wi-Fi.',
     download: 'Baixar fotos agora',
     downloading: 'Baixando fotos',
     connect: 'Conecte-se para baixar as fotos que faltam.',
