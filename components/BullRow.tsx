@@ -14,13 +14,15 @@ interface BullRowProps {
   bull: CatalogBull;
   /** The trait whose value the row shows. */
   traitDef?: TraitDef;
+  /** Names `traitDef` above its value, for a list whose sort button does not name it. */
+  hasTraitLabel?: boolean;
   /** Makes the row a checkbox. */
   isChecked?: boolean;
   onPress: (bull: CatalogBull) => void;
 }
 
 export const BullRow = memo(function BullRow(props: BullRowProps): ReactElement {
-  const { bull, traitDef, isChecked, onPress } = props;
+  const { bull, traitDef, hasTraitLabel, isChecked, onPress } = props;
   const { t } = useTranslation();
   return (
     <BullRowLayout
@@ -28,16 +30,22 @@ export const BullRow = memo(function BullRow(props: BullRowProps): ReactElement 
       name={bull.name}
       description={describeBull(bull, t)}
       thumbnailUrl={getThumbnailUrl(bull)}
-      trailing={traitDef && <SortValue bull={bull} traitDef={traitDef} />}
+      trailing={traitDef && <TraitValue bull={bull} traitDef={traitDef} hasLabel={hasTraitLabel} />}
       isChecked={isChecked}
       onPress={() => onPress(bull)}
     />
   );
 });
 
-function SortValue({ bull, traitDef }: { bull: CatalogBull; traitDef: TraitDef }): ReactElement {
+interface TraitValueProps {
+  bull: CatalogBull;
+  traitDef: TraitDef;
+  hasLabel?: boolean;
+}
+
+function TraitValue({ bull, traitDef, hasLabel }: TraitValueProps): ReactElement {
   const { t } = useTranslation();
-  const { formatValueWithUnit, formatRank } = useTraitFormatter();
+  const { formatValueWithUnit, formatRank, getLabel } = useTraitFormatter();
   const value = bull.values[traitDef.key];
   const percentile = bull.percentiles[traitDef.key];
   if (value === undefined) {
@@ -48,7 +56,12 @@ function SortValue({ bull, traitDef }: { bull: CatalogBull; traitDef: TraitDef }
     );
   }
   return (
-    <View style={styles.sortValue}>
+    <View style={styles.traitValue}>
+      {hasLabel && (
+        <AppText variant="caption" color="secondary" numberOfLines={1}>
+          {traitDef.abbreviation ?? getLabel(traitDef)}
+        </AppText>
+      )}
       <AppText variant="heading" style={styles.valueText}>
         {formatValueWithUnit(value, traitDef)}
       </AppText>
@@ -62,6 +75,6 @@ function SortValue({ bull, traitDef }: { bull: CatalogBull; traitDef: TraitDef }
 }
 
 const styles = StyleSheet.create({
-  sortValue: { maxWidth: '30%', alignItems: 'flex-end' },
+  traitValue: { maxWidth: '30%', alignItems: 'flex-end' },
   valueText: { textAlign: 'right' },
 });

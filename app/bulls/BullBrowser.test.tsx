@@ -70,6 +70,15 @@ describe('list', () => {
     expect(screen.queryByText(MIXED_BREEDS_NOTE)).toBeNull();
   });
 
+  test('rows sorted by name show the filtered trait', async () => {
+    await renderApp();
+    await enterMinCalvingEase('15');
+
+    await pressButton(/^Apply/);
+
+    expect(screen.getByTestId('bull-row')).toHaveTextContent(/Calving ease direct\+16%/);
+  });
+
   test('an empty result removes the filter that excludes the most', async () => {
     await renderApp();
     await enterMinCalvingEase('10');

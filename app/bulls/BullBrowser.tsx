@@ -37,6 +37,11 @@ export function BullBrowser({ catalog }: { catalog: InstalledCatalog }): ReactEl
     setIsFilterSheetOpen(true);
   };
 
+  // A name sort has no value of its own, so the rows show the first filtered trait instead.
+  const sortedTraitDef = catalog.traitDefsByKey.get(sort.sortKey);
+  const filteredTraitDef =
+    filter.ranges[0] && catalog.traitDefsByKey.get(filter.ranges[0].traitKey);
+
   const count = catalog.bulls.length;
   const subtitle =
     bulls.length === count
@@ -84,7 +89,8 @@ export function BullBrowser({ catalog }: { catalog: InstalledCatalog }): ReactEl
       <CriteriaBar catalog={catalog} result={result} onEditFilter={openFilterSheet} />
       <BullList
         bulls={bulls}
-        traitDef={catalog.traitDefsByKey.get(sort.sortKey)}
+        traitDef={sortedTraitDef ?? filteredTraitDef}
+        hasTraitLabel={!sortedTraitDef}
         scrollResetKey={JSON.stringify([filter, sort])}
         emptyState={<NoMatches catalog={catalog} />}
       />

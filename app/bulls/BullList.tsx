@@ -21,8 +21,9 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 interface BullListProps {
   bulls: CatalogBull[];
-  /** The sorted trait, whose value each row shows. */
+  /** The trait whose value each row shows. */
   traitDef: TraitDef | undefined;
+  hasTraitLabel?: boolean;
   /** The list scrolls to the top when this changes. */
   scrollResetKey: string;
   emptyState?: ReactElement;
@@ -31,7 +32,7 @@ interface BullListProps {
 }
 
 export function BullList(props: BullListProps): ReactElement {
-  const { bulls, traitDef, scrollResetKey, emptyState, footer } = props;
+  const { bulls, traitDef, hasTraitLabel, scrollResetKey, emptyState, footer } = props;
   const navigation = useAppNavigation();
   const listRef = useRef<FlashListRef<CatalogBull>>(null);
   const { isSelecting, bullIds: comparedIds } = useComparisonStore();
@@ -56,6 +57,7 @@ export function BullList(props: BullListProps): ReactElement {
           <BullRow
             bull={item}
             traitDef={traitDef}
+            hasTraitLabel={hasTraitLabel}
             isChecked={isSelecting ? comparedIds.includes(item.id) : undefined}
             onPress={isSelecting ? toggleComparedBull : openBull}
           />
