@@ -44,11 +44,11 @@ export function BullDetailScreen({ route }: ScreenProps<'BullDetail'>): ReactEle
       <HeadlineTraits bull={bull} traitDefs={traitDefs} />
       <StrawsOnHandBar bullId={bull.id} />
       <FavoriteNote bullId={bull.id} />
+      <AskRepButton bull={bull} />
       <TraitTables bull={bull} traitDefs={traitDefs} />
       <Pedigree bull={bull} />
       <VideoList bull={bull} />
       <ProgenyPhotos bull={bull} />
-      <AskRepButton bull={bull} />
     </ScreenFrame>
   );
 }
