@@ -14,8 +14,11 @@ import {
   undoBreeding,
 } from '@/src/db/breeding';
 import type { ListedBreeding, PlanSire, StrawUse } from '@/src/domain/breeding';
+import { parseLocalTime, toLocalDate } from '@/src/domain/localTime';
+import type { Plan } from '@/src/domain/plan';
 import type { SqlExecutor } from '@/src/services/database';
 
+import { useCurrentTime } from './currentTime';
 import { useDatabases } from './databases';
 import { PLANS_KEY } from './plans';
 import { useTankMutation } from './tankChanges';
@@ -47,6 +50,14 @@ export function useBreedings(planId: string): UseQueryResult<ListedBreeding[]> {
     queryKey: [...BREEDINGS_KEY, planId],
     queryFn: () => readBreedings(userDatabase, planId),
   });
+}
+
+/** True from the plan's breeding date on, while it has sires and no recorded breeding. */
+export function useIsRecordingDue(plan: Plan): boolean {
+  const today = toLocalDate(useCurrentTime());
+  const hasSires = Boolean(useSires(plan.id).data?.length);
+  const isUnrecorded = useBreedings(plan.id).data?.length === 0;
+  return hasSires && isUnrecorded && today >= toLocalDate(parseLocalTime(plan.breedingAt));
 }
 
 function useBreedingMutation<Input>(

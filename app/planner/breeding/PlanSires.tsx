@@ -11,7 +11,7 @@ import { Section } from '@/components/Section';
 import { calculateSireSupply, type PlanSire, sumHeadCounts } from '@/src/domain/breeding';
 import type { Plan } from '@/src/domain/plan';
 import { getPlanStatus } from '@/src/domain/planProgress';
-import { useBreedings, useSires } from '@/src/hooks/breeding';
+import { useBreedings, useIsRecordingDue, useSires } from '@/src/hooks/breeding';
 import { useCurrentTime } from '@/src/hooks/currentTime';
 import { useTanks } from '@/src/hooks/tanks';
 import { requestConfirmation } from '@/src/stores/confirmation';
@@ -29,6 +29,8 @@ export function PlanSires({ plan }: { plan: Plan }): ReactElement {
   const siresQuery = useSires(plan.id);
   const breedingsQuery = useBreedings(plan.id);
   const tanksQuery = useTanks();
+  // While recording is due, the plan's footer has the button.
+  const isRecordingDue = useIsRecordingDue(plan);
   const [editedSire, setEditedSire] = useState<PlanSire | 'new' | null>(null);
 
   const { data: sires } = siresQuery;
@@ -97,7 +99,7 @@ export function PlanSires({ plan }: { plan: Plan }): ReactElement {
           label={t('breeding.addSire')}
           onPress={() => setEditedSire('new')}
         />
-        {sires.length > 0 && (
+        {sires.length > 0 && !isRecordingDue && (
           <PillButton
             variant="outlined"
             label={t(isRecorded ? 'breeding.repeat.confirm' : 'breeding.record')}

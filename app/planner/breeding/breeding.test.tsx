@@ -9,8 +9,7 @@ import { createPhone } from '@/tests/support/phone';
 import { enterText, openTab, pressButton, pressOption, renderApp } from '@/tests/support/renderApp';
 
 /** Opens a plan of 80 cows. The tank has 20 + 4 conventional and 5 sexed straws of Old Red. */
-async function openPlan(sireHeadCount?: number) {
-  const plan = buildPlan();
+async function openPlan(sireHeadCount?: number, plan = buildPlan()) {
   const { userDatabase } = await renderApp({
     state: 'skipped',
     prepare: async ({ userDatabase: database }) => {
@@ -88,4 +87,15 @@ it('refuses more straws than a line has', async () => {
 
   expect(await screen.findByText('Enter a whole number from 0 to 4.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Use \d/ })).toBeDisabled();
+});
+
+it('records a past breeding from the footer, which then drops the button', async () => {
+  await openPlan(6, buildPlan({ breedingAt: '2020-05-15T08:00' }));
+  await screen.findByText(/^6 head/);
+
+  await pressButton('Record breeding');
+  await pressButton('Use 6 straws');
+
+  await screen.findByRole('button', { name: 'Record more' });
+  expect(screen.queryByRole('button', { name: 'Record breeding' })).toBeNull();
 });

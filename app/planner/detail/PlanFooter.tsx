@@ -6,10 +6,12 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { NoticeBar } from '@/components/NoticeBar';
 import { PillButton } from '@/components/PillButton';
 import type { Plan } from '@/src/domain/plan';
+import { useIsRecordingDue } from '@/src/hooks/breeding';
 import { useServices } from '@/src/services';
 
 import { ShareSheet } from './ShareSheet';
 import type { CalendarActions } from './useCalendarActions';
+import { useAppNavigation } from '../../navigation/types';
 
 /** Below this width the two buttons fit on one line only without the icon. */
 const MIN_WIDTH_FOR_SHARE_ICON = 375;
@@ -22,6 +24,8 @@ interface PlanFooterProps {
 export function PlanFooter({ plan, calendar }: PlanFooterProps): ReactElement {
   const { t } = useTranslation();
   const { links } = useServices();
+  const navigation = useAppNavigation();
+  const isRecordingDue = useIsRecordingDue(plan);
   const [isShareOpen, setIsShareOpen] = useState(false);
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_SHARE_ICON;
   const isCurrent = calendar.state === 'current';
@@ -44,6 +48,13 @@ export function PlanFooter({ plan, calendar }: PlanFooterProps): ReactElement {
           action={calendar.isDenied ? settingsLink : undefined}
         />
       )}
+      {isRecordingDue && (
+        <PillButton
+          icon="check"
+          label={t('breeding.record')}
+          onPress={() => navigation.navigate('RecordBreeding', { planId: plan.id })}
+        />
+      )}
       <ButtonRow>
         <PillButton
           variant="outlined"
@@ -52,7 +63,7 @@ export function PlanFooter({ plan, calendar }: PlanFooterProps): ReactElement {
           onPress={() => setIsShareOpen(true)}
         />
         <PillButton
-          variant={isCurrent ? 'outlined' : 'filled'}
+          variant={isCurrent || isRecordingDue ? 'outlined' : 'filled'}
           icon={isCurrent ? 'calendar-check-outline' : 'calendar-plus'}
           label={t(`planner.calendar.${calendar.state === 'notExported' ? 'add' : 'update'}`)}
           isBusy={calendar.isBusy}
