@@ -13,6 +13,8 @@ import { CORNER_RADIUS, PHOTO_ASPECT_RATIO, SPACE } from '@/constants/theme';
 import { useSkipFirstRun } from '@/src/hooks/settings';
 import { createThemedStyles, usePalette } from '@/src/hooks/theme';
 
+import { useOpenImport } from '../more/backup/useOpenImport';
+
 // On a shorter window the picture would push the language picker out of view.
 const MIN_HEIGHT_FOR_PICTURE = 700;
 
@@ -22,12 +24,21 @@ export function FirstRunScreen(): ReactElement {
   const palette = usePalette();
   const { height } = useWindowDimensions();
   const skipFirstRun = useSkipFirstRun();
+  const openImport = useOpenImport();
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.brand}>
           <LogoMark size={36} color={palette.primary} />
-          <AppText variant="title">{t('catalog.appName')}</AppText>
+          <AppText variant="title" style={styles.appName}>
+            {t('catalog.appName')}
+          </AppText>
+          <PillButton
+            variant="link"
+            label={t('catalog.firstRun.restore')}
+            accessibilityLabel={t('backup.restore')}
+            onPress={openImport}
+          />
         </View>
         {height >= MIN_HEIGHT_FOR_PICTURE && (
           <Image source={require('@/assets/first-run.jpg')} style={styles.picture} />
@@ -54,8 +65,9 @@ export function FirstRunScreen(): ReactElement {
 
 const useStyles = createThemedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
-  content: { gap: SPACE.lg, padding: SPACE.lg },
-  brand: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  content: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.xs },
+  brand: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  appName: { flexGrow: 1 },
   picture: { width: '100%', aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: CORNER_RADIUS.hero },
   introduction: { gap: SPACE.xs },
   footer: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },

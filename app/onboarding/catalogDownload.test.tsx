@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { insertFavorite } from '@/src/db/favorites';
 import { buildCatalog, buildSampleCatalog } from '@/tests/factories/catalog';
+import { buildFavorite } from '@/tests/factories/favorite';
 import {
   getListedBullNames,
   openTab,
@@ -28,10 +30,18 @@ describe('first run', () => {
     expect(screen.getByText('Connect to download the bull catalog')).toBeOnTheScreen();
   });
 
+  it('opens the planner when skipped', async () => {
+    await renderApp({ state: 'fresh' });
+
+    await pressButton('Use the planner and tanks first');
+
+    expect(await screen.findByText('Plan your breeding season')).toBeOnTheScreen();
+  });
+
   it('stays skipped after a restart', async () => {
     const { restartApp } = await renderApp({ state: 'fresh' });
     await pressButton('Use the planner and tanks first');
-    await screen.findByText('No catalog yet');
+    await screen.findByTestId('tab-tanks');
 
     await restartApp();
 
@@ -94,6 +104,20 @@ describe('update', () => {
     await renderApp({ prepare: ({ server }) => server.setCatalog(buildSampleCatalog('2026.9')) });
 
     expect(await screen.findByText('New genetic data is available')).toBeOnTheScreen();
+  });
+
+  it('counts the favorites that the update removes', async () => {
+    await renderApp({
+      prepare: async ({ server, userDatabase }) => {
+        server.setCatalog(newCatalog);
+        await insertFavorite(userDatabase, buildFavorite());
+        await insertFavorite(userDatabase, buildFavorite({ bullId: 'removed-earlier' }));
+      },
+    });
+
+    await pressButton('Update');
+
+    expect(await screen.findByText(/1 of your favorites is no longer in it/)).toBeOnTheScreen();
   });
 
   it('keeps the list when the update fails', async () => {

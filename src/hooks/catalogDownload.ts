@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import type { InstalledCatalog } from '@/src/domain/catalog';
 import { useServices } from '@/src/services';
 import { type CatalogDownload, useCatalogDownloadStore } from '@/src/stores/catalogDownload';
 import { CatalogUpdateError, updateCatalog } from '@/src/sync/updateCatalog';
@@ -8,6 +9,7 @@ import { CatalogUpdateError, updateCatalog } from '@/src/sync/updateCatalog';
 import { CATALOG_KEY } from './catalog';
 import { SERVER_META_KEY } from './catalogVersion';
 import { useDatabases } from './databases';
+import { useFavoriteBullIds } from './favorites';
 import { showNotice } from './notices';
 
 interface CatalogDownloadControls {
@@ -36,6 +38,17 @@ export function useCatalogDownload(): CatalogDownloadControls {
   const { catalogDatabase } = useDatabases();
   const queryClient = useQueryClient();
   const download = useCatalogDownloadStore((state) => state.download);
+  const favoriteBullIds = useFavoriteBullIds();
+
+  function describeUpdate(oldCatalog: InstalledCatalog, newCatalog: InstalledCatalog): string {
+    const { version } = newCatalog;
+    const removedCount = [...favoriteBullIds].filter(
+      (bullId) => oldCatalog.bullsById.has(bullId) && !newCatalog.bullsById.has(bullId),
+    ).length;
+    return removedCount > 0
+      ? t('catalog.installedWithoutFavorites', { version, count: removedCount })
+      : t('catalog.installed', { version });
+  }
 
   async function startDownload(): Promise<void> {
     if (getDownload().status === 'running') return;
@@ -50,10 +63,10 @@ export function useCatalogDownload(): CatalogDownloadControls {
         onProgress: (progress) => setDownload({ status: 'running', controller, progress }),
       });
       await queryClient.invalidateQueries({ queryKey: SERVER_META_KEY });
-      const isUpdate = Boolean(queryClient.getQueryData(CATALOG_KEY));
+      const oldCatalog = queryClient.getQueryData<InstalledCatalog | null>(CATALOG_KEY);
       queryClient.setQueryData(CATALOG_KEY, catalog);
       setDownload({ status: 'idle' });
-      if (isUpdate) showNotice(t('catalog.installed', { version: catalog.version }));
+      if (oldCatalog) showNotice(describeUpdate(oldCatalog, catalog));
     } catch (error) {
       const failure = error instanceof CatalogUpdateError ? error.failure : 'storage';
       setDownload(controller.signal.aborted ? { status: 'idle' } : { status: 'failed', failure });

@@ -19,6 +19,7 @@ test('first run', async ({ app, page, t, capture, server }) => {
   await app.setNetworkState('offline');
   await capture('first-run-offline');
   await page.getByRole('button', { name: t('catalog.firstRun.skip') }).click();
+  await page.getByRole('tab', { name: t('common.tabs.bulls') }).click();
   await expect(page.getByText(t('catalog.missing.title'))).toBeVisible();
   await capture('bulls-without-catalog');
 });

@@ -3,6 +3,7 @@ export const catalog = {
   firstRun: {
     headline: 'Every bull,\neven with no signal',
     summary: 'Download the catalog once. Search, compare and plan anywhere on the ranch.',
+    restore: 'Restore',
     skip: 'Use the planner and tanks first',
   },
   missing: {
@@ -28,6 +29,10 @@ export const catalog = {
   update: 'Update',
   updateCatalog: 'Update catalog',
   installed: 'Catalog {{version}} is ready to use offline',
+  installedWithoutFavorites_one:
+    'Catalog {{version}} is ready. {{count, number}} of your favorites is no longer in it.',
+  installedWithoutFavorites_other:
+    'Catalog {{version}} is ready. {{count, number}} of your favorites are no longer in it.',
   checkForUpdate: 'Check for updates',
   upToDate: 'Your catalog is up to date',
   checkFailed: 'No connection to the catalog. Your saved copy still works.',

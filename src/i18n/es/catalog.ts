@@ -7,6 +7,7 @@ export const catalog: Translation<typeof english> = {
     headline: 'Todos los toros,\naun sin señal',
     summary:
       'Descargue el catálogo una vez. Busque, compare y planifique en cualquier lugar del campo.',
+    restore: 'Restaurar',
     skip: 'Usar primero planes y termos',
   },
   missing: {
@@ -32,6 +33,10 @@ export const catalog: Translation<typeof english> = {
   update: 'Actualizar',
   updateCatalog: 'Actualizar catálogo',
   installed: 'Catálogo {{version}} listo para usar sin señal',
+  installedWithoutFavorites_one:
+    'Catálogo {{version}} listo. {{count, number}} de sus favoritos ya no está en él.',
+  installedWithoutFavorites_other:
+    'Catálogo {{version}} listo. {{count, number}} de sus favoritos ya no están en él.',
   checkForUpdate: 'Buscar actualizaciones',
   upToDate: 'Su catálogo está al día',
   checkFailed: 'Sin conexión con el catálogo. Su copia guardada sigue funcionando.',

@@ -6,6 +6,7 @@ export const catalog: Translation<typeof english> = {
   firstRun: {
     headline: 'Todos os touros,\nmesmo sem sinal',
     summary: 'Baixe o catálogo uma vez. Busque, compare e planeje em qualquer lugar da fazenda.',
+    restore: 'Restaurar',
     skip: 'Usar antes planos e botijões',
   },
   missing: {
@@ -31,6 +32,10 @@ export const catalog: Translation<typeof english> = {
   update: 'Atualizar',
   updateCatalog: 'Atualizar catálogo',
   installed: 'Catálogo {{version}} pronto para usar sem sinal',
+  installedWithoutFavorites_one:
+    'Catálogo {{version}} pronto. {{count, number}} dos seus favoritos não está mais nele.',
+  installedWithoutFavorites_other:
+    'Catálogo {{version}} pronto. {{count, number}} dos seus favoritos não estão mais nele.',
   checkForUpdate: 'Buscar atualizações',
   upToDate: 'Seu catálogo está em dia',
   checkFailed: 'Sem conexão com o catálogo. A cópia salva continua funcionando.',
