@@ -42,6 +42,15 @@ export class AppDriver {
     await this.waitForFirstScreen();
   }
 
+  /** Erases all stored data and opens the first screen, as on a new phone. */
+  async reinstall(): Promise<void> {
+    const { origin } = new URL(this.page.url());
+    await this.page.goto('about:blank');
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+    await this.open();
+  }
+
   /** Changes the state that the app sees. Use `server.stop()` to make requests fail too. */
   async setNetworkState(state: NetworkState): Promise<void> {
     await this.callFakes((fakes, newState) => fakes.network.setState(newState), state);
