@@ -13,6 +13,7 @@ const SCREENSHOT_VARIANTS = {
   'en-light': { ...PHONE, language: 'en', colorScheme: 'light' },
   'es-dark': { ...PHONE, language: 'es', colorScheme: 'dark' },
   'pt-small': { ...SMALL_PHONE, language: 'pt', colorScheme: 'light' },
+  'es-large-text': { ...PHONE, language: 'es', colorScheme: 'light', fontScale: 2 },
 } as const;
 
 export default defineConfig<AppOptions>({

@@ -3,11 +3,12 @@ import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { PaperProvider, ThemeProvider } from 'react-native-paper';
 
 import { ConfirmationHost } from '@/components/ConfirmationHost';
 import { NoticeHost } from '@/components/NoticeHost';
+import { OverlayBackground } from '@/components/Overlay';
 import { PAPER_THEMES } from '@/constants/paperTheme';
 import { useSettings } from '@/src/hooks/settings';
 
@@ -27,6 +28,11 @@ export function AppShell(): ReactElement {
     if (i18n.language !== lang) void i18n.changeLanguage(lang);
   }, [i18n, lang]);
 
+  // Applies the theme to the system's own UI too: date dialogs, text menus and scroll indicators.
+  useLayoutEffect(() => {
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
+
   return (
     <NavigationContainer
       theme={NAVIGATION_THEMES[colorScheme]}
@@ -37,7 +43,9 @@ export function AppShell(): ReactElement {
     >
       <PaperProvider theme={PAPER_THEMES[colorScheme]}>
         <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-        <RootNavigator />
+        <OverlayBackground>
+          <RootNavigator />
+        </OverlayBackground>
         {isNavigationReady && <BackgroundTasks />}
         <ConfirmationHost />
       </PaperProvider>

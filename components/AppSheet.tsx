@@ -1,12 +1,13 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CORNER_RADIUS, SPACE } from '@/constants/theme';
@@ -16,6 +17,7 @@ import { createThemedStyles } from '@/src/hooks/theme';
 import { AppText } from './AppText';
 import { IsInSheetContext } from './AppTextInput';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 
 const TALL_SNAP_POINTS = ['94%'];
 
@@ -30,6 +32,8 @@ interface AppSheetProps {
    * `BottomSheet` scroll view or list. Any other sheet fits its content and scrolls as a whole.
    */
   isTall?: boolean;
+  /** Leaves vertical drags to the children, such as the wheels of a time picker. */
+  hasDraggableContent?: boolean;
   /** Turns off swiping down and asks before closing. */
   hasUnsavedInput?: boolean;
   /** Must unmount the sheet. */
@@ -38,7 +42,12 @@ interface AppSheetProps {
 }
 
 /** Opens when mounted. It renders in a portal, so children cannot read the screen's route. */
-export function AppSheet(props: AppSheetProps): ReactElement {
+export function AppSheet(props: AppSheetProps): ReactElement | null {
+  // A tapped notification can open another screen, which the portal would stay on top of.
+  return useIsFocused() ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet(props: AppSheetProps): ReactElement {
   const { title, subtitle, headerAction, footer, isTall = false, hasUnsavedInput = false } = props;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -73,42 +82,41 @@ export function AppSheet(props: AppSheetProps): ReactElement {
   ) : null;
 
   return (
-    <Portal>
-      <View aria-modal style={StyleSheet.absoluteFill}>
-        <BottomSheet
-          accessible={false}
-          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-          enableDynamicSizing={!isTall}
-          enablePanDownToClose={!hasUnsavedInput}
-          topInset={insets.top + SPACE.sm}
-          keyboardBehavior="interactive"
-          keyboardBlurBehavior="restore"
-          backdropComponent={hasUnsavedInput ? InertBackdrop : ClosingBackdrop}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
-          onClose={props.onClose}
-        >
-          <IsInSheetContext value>
-            {isTall ? (
-              <View style={[styles.tallContent, { paddingBottom: insets.bottom }]}>
-                {header}
-                {props.children}
-                {footerView}
-              </View>
-            ) : (
-              <BottomSheetScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.xs }}
-              >
-                {header}
-                <View style={styles.body}>{props.children}</View>
-                {footerView}
-              </BottomSheetScrollView>
-            )}
-          </IsInSheetContext>
-        </BottomSheet>
-      </View>
-    </Portal>
+    <Overlay onEscape={requestClose}>
+      <BottomSheet
+        accessible={false}
+        snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+        enableDynamicSizing={!isTall}
+        enablePanDownToClose={!hasUnsavedInput}
+        enableContentPanningGesture={!props.hasDraggableContent}
+        topInset={insets.top + SPACE.sm}
+        keyboardBehavior="interactive"
+        keyboardBlurBehavior="restore"
+        backdropComponent={hasUnsavedInput ? InertBackdrop : ClosingBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={props.onClose}
+      >
+        <IsInSheetContext value>
+          {isTall ? (
+            <View style={[styles.tallContent, { paddingBottom: insets.bottom }]}>
+              {header}
+              {props.children}
+              {footerView}
+            </View>
+          ) : (
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.xs }}
+            >
+              {header}
+              <View style={styles.body}>{props.children}</View>
+              {footerView}
+            </BottomSheetScrollView>
+          )}
+        </IsInSheetContext>
+      </BottomSheet>
+    </Overlay>
   );
 }
 
@@ -127,7 +135,25 @@ function useBackButton(onPress: () => void): void {
   }, []);
 }
 
-const BACKDROP_PROPS = { appearsOnIndex: 0, disappearsOnIndex: -1, accessible: false };
+// The library's background and handle are screen reader stops with fixed English labels.
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+const BACKDROP_PROPS = {
+  appearsOnIndex: 0,
+  disappearsOnIndex: -1,
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+};
 
 function ClosingBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} {...BACKDROP_PROPS} />;
@@ -139,7 +165,7 @@ function InertBackdrop(props: BottomSheetBackdropProps): ReactElement {
 
 const useStyles = createThemedStyles((palette) => ({
   background: {
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: CORNER_RADIUS.hero,
     borderTopRightRadius: CORNER_RADIUS.hero,
     borderWidth: 1,
@@ -147,7 +173,14 @@ const useStyles = createThemedStyles((palette) => ({
     borderColor: palette.outline,
     backgroundColor: palette.background,
   },
-  handle: { width: 40, backgroundColor: palette.outline },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: CORNER_RADIUS.full,
+    backgroundColor: palette.outline,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -49,6 +49,8 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     padding: 0,
+    // Android's font padding is uneven for Poppins and moves the text off center.
+    includeFontPadding: false,
     fontFamily: TYPOGRAPHY.body.fontFamily,
     fontSize: TYPOGRAPHY.body.fontSize,
   },

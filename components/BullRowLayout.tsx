@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { CORNER_RADIUS, SPACE } from '@/constants/theme';
 import { locateBull } from '@/src/domain/tanks/inventory';
 import { useFavorite } from '@/src/hooks/favorites';
+import { useHasLargeText } from '@/src/hooks/fontScale';
 import { useStrawsOnHand, useTanks } from '@/src/hooks/tanks';
 import { createThemedStyles } from '@/src/hooks/theme';
 
@@ -30,6 +31,7 @@ interface BullRowLayoutProps {
 export function BullRowLayout(props: BullRowLayoutProps): ReactElement {
   const { bullId, name, description, thumbnailUrl, trailing, isChecked, onPress } = props;
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       testID="bull-row"
@@ -47,15 +49,16 @@ export function BullRowLayout(props: BullRowLayoutProps): ReactElement {
         )}
       </View>
       <View style={styles.text}>
-        <AppText testID="bull-name" variant="heading" numberOfLines={2}>
+        <AppText testID="bull-name" variant="heading" numberOfLines={hasLargeText ? undefined : 2}>
           {name}
         </AppText>
         <AppText variant="detail" color="secondary">
           {description}
         </AppText>
+        {hasLargeText && trailing}
         <PersonalMarks bullId={bullId} />
       </View>
-      {trailing}
+      {!hasLargeText && trailing}
     </Touchable>
   );
 }

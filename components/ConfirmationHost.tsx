@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 
 import { CORNER_RADIUS, SPACE } from '@/constants/theme';
 import { createThemedStyles } from '@/src/hooks/theme';
@@ -9,6 +9,7 @@ import { resolveConfirmation, useConfirmationStore } from '@/src/stores/confirma
 
 import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';
+import { Overlay } from './Overlay';
 import { PillButton } from './PillButton';
 
 /** Displays the dialog requested through `requestConfirmation`. */
@@ -21,8 +22,14 @@ export function ConfirmationHost(): ReactElement | null {
   const cancelLabel = pending.cancelLabel ?? t('common.cancel');
   const cancelConfirmation = (): void => resolveConfirmation(false);
   return (
-    <Portal>
-      <Dialog visible onDismiss={cancelConfirmation} style={styles.dialog} testID="confirmation">
+    <Overlay onEscape={cancelConfirmation}>
+      <Modal
+        visible
+        onDismiss={cancelConfirmation}
+        overlayAccessibilityLabel={t('common.close')}
+        contentContainerStyle={styles.dialog}
+        testID="confirmation"
+      >
         <ScrollView contentContainerStyle={styles.content}>
           <AppText role="heading" variant="title">
             {pending.title}
@@ -39,18 +46,20 @@ export function ConfirmationHost(): ReactElement | null {
             />
           </ButtonRow>
         </ScrollView>
-      </Dialog>
-    </Portal>
+      </Modal>
+    </Overlay>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
   dialog: {
     maxHeight: '90%',
+    marginHorizontal: SPACE.xl,
+    backgroundColor: palette.background,
     borderRadius: CORNER_RADIUS.hero,
     borderWidth: 1,
     borderColor: palette.outline,
   },
-  content: { gap: SPACE.sm, paddingHorizontal: SPACE.xl, paddingBottom: SPACE.xl },
+  content: { gap: SPACE.sm, padding: SPACE.xl },
   message: { marginBottom: SPACE.md },
 }));

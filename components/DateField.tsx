@@ -53,6 +53,7 @@ export function DateField(props: DateFieldProps): ReactElement {
       {draft && datePicker.presentation === 'inline' && (
         <AppSheet
           title={fieldProps.label}
+          hasDraggableContent
           onClose={closePicker}
           footer={<PillButton label={t('common.done')} onPress={() => confirmDate(draft)} />}
         >

@@ -5,6 +5,7 @@ import { CORNER_RADIUS, SPACE } from '@/constants/theme';
 import { createThemedStyles } from '@/src/hooks/theme';
 
 import { AppText } from './AppText';
+import { FieldMessage } from './FieldMessage';
 
 export interface FieldProps {
   label?: string;
@@ -23,7 +24,6 @@ interface FieldFrameProps extends FieldProps {
 export function FieldFrame(props: FieldFrameProps): ReactElement {
   const { label, hint, error, style, isFocused, children } = props;
   const styles = useStyles();
-  const message = error ?? hint;
   return (
     <View style={[styles.field, style]}>
       {label ? (
@@ -36,15 +36,7 @@ export function FieldFrame(props: FieldFrameProps): ReactElement {
       >
         {children}
       </View>
-      {message ? (
-        <AppText
-          variant="detail"
-          color={error ? 'error' : 'secondary'}
-          role={error ? 'alert' : undefined}
-        >
-          {message}
-        </AppText>
-      ) : null}
+      <FieldMessage hint={hint} error={error} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type ColorRole, SPACE } from '@/constants/theme';
+import { useHasLargeText } from '@/src/hooks/fontScale';
 import { createThemedStyles } from '@/src/hooks/theme';
 
 import { AppText } from './AppText';
@@ -26,6 +27,12 @@ interface ListItemProps {
 export function ListItem(props: ListItemProps): ReactElement {
   const { title, subtitle, icon, value, color, onPress, isSelected, hasDivider } = props;
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const valueText = value ? (
+    <AppText variant="detail" color="secondary" style={!hasLargeText && styles.value}>
+      {value}
+    </AppText>
+  ) : null;
   const isOption = isSelected !== undefined;
   const defaultTrailing = isOption
     ? isSelected && <Icon name="check" />
@@ -42,12 +49,9 @@ export function ListItem(props: ListItemProps): ReactElement {
             {subtitle}
           </AppText>
         ) : null}
+        {hasLargeText && valueText}
       </View>
-      {value ? (
-        <AppText variant="detail" color="secondary" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      {!hasLargeText && valueText}
       {props.trailing === undefined ? defaultTrailing : props.trailing}
     </>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACE } from '@/constants/theme';
 import type { NoticeAction } from '@/src/hooks/notices';
@@ -9,6 +9,9 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PillButton } from './PillButton';
 import { Touchable } from './Touchable';
+
+/** With less room than this, in units of the text size, the action wraps below the message. */
+const MIN_MESSAGE_WIDTH = 150;
 
 interface NoticeBarProps {
   icon: IconName;
@@ -24,6 +27,7 @@ interface NoticeBarProps {
 export function NoticeBar(props: NoticeBarProps): ReactElement {
   const { icon, message, isError = false, action, onPress, style } = props;
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const color = isError ? 'error' : 'primary';
   const content = (
     <>
@@ -33,7 +37,7 @@ export function NoticeBar(props: NoticeBarProps): ReactElement {
           variant="detail"
           color={color}
           role={isError && !onPress ? 'alert' : undefined}
-          style={styles.message}
+          style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
         >
           {message}
         </AppText>
@@ -68,5 +72,5 @@ const useStyles = createThemedStyles((palette) => ({
     alignItems: 'center',
     columnGap: SPACE.md,
   },
-  message: { flexGrow: 1, flexBasis: 150, paddingVertical: SPACE.sm },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.sm },
 }));

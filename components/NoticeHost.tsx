@@ -1,27 +1,32 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import FlashMessage, { hideMessage } from 'react-native-flash-message';
+import FlashMessage from 'react-native-flash-message';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACE } from '@/constants/theme';
-import type { Notice } from '@/src/hooks/notices';
+import { hideNotice, type Notice } from '@/src/hooks/notices';
 import { createThemedStyles } from '@/src/hooks/theme';
+import { useBottomBarsStore } from '@/src/stores/bottomBars';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
-// Clears the tab bar and a pinned footer, so a notice never covers the primary action.
-const BOTTOM_CLEARANCE = 84;
+// Clears the footer of a sheet, and the comparison tray above the tab bar.
+const MIN_BOTTOM_CLEARANCE = 136;
+const ENTERING_ANIMATION = FadeIn.duration(150);
 
 function NoticeCard({ message: notice }: { message: Notice }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { action } = notice;
   return (
-    <View style={[styles.card, notice.type === 'danger' && styles.error]}>
+    <Animated.View
+      entering={ENTERING_ANIMATION}
+      style={[styles.card, notice.type === 'danger' && styles.error]}
+    >
       <AppText variant="detail" color="onPrimary" style={styles.message}>
         {notice.message}
       </AppText>
@@ -29,7 +34,7 @@ function NoticeCard({ message: notice }: { message: Notice }): ReactElement {
         <Touchable
           style={styles.action}
           onPress={() => {
-            hideMessage();
+            hideNotice();
             action.onPress();
           }}
         >
@@ -43,9 +48,9 @@ function NoticeCard({ message: notice }: { message: Notice }): ReactElement {
         size={18}
         color="onPrimary"
         label={t('common.close')}
-        onPress={hideMessage}
+        onPress={hideNotice}
       />
-    </View>
+    </Animated.View>
   );
 }
 
@@ -53,13 +58,16 @@ function NoticeCard({ message: notice }: { message: Notice }): ReactElement {
 export function NoticeHost(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomBarsHeight = useBottomBarsStore((state) => state.height);
+  const bottom = Math.max(bottomBarsHeight + SPACE.sm, insets.bottom + MIN_BOTTOM_CLEARANCE);
   return (
     <KeyboardStickyView
       pointerEvents="box-none"
       offset={{ opened: insets.bottom }}
-      style={[styles.host, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
+      style={[styles.host, { bottom }]}
     >
-      <FlashMessage position="bottom" MessageComponent={NoticeCard} />
+      {/* The library's hide animation also removes a message that is shown while it runs. */}
+      <FlashMessage animated={false} position="bottom" MessageComponent={NoticeCard} />
     </KeyboardStickyView>
   );
 }

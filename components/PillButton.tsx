@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { type ColorRole, CORNER_RADIUS, MIN_TOUCH_SIZE, SPACE } from '@/constants/theme';
 import { createThemedStyles, usePalette } from '@/src/hooks/theme';
@@ -8,7 +8,11 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-const COMPACT_HEIGHT = 38;
+/** The part of a compact button's touch target that lies above, and below, its outline. */
+const COMPACT_INSET = 5;
+// Buttons sit in pinned footers and headers, so their growth takes room from the content.
+const MAX_FONT_SCALE = 1.5;
+const MAX_COMPACT_FONT_SCALE = 1.2;
 
 type ButtonVariant = 'filled' | 'outlined' | 'destructive' | 'compact' | 'link';
 
@@ -52,15 +56,16 @@ export function PillButton({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      hitSlop={variant === 'compact' ? (MIN_TOUCH_SIZE - COMPACT_HEIGHT) / 2 : 0}
       onPress={() => onPress()}
       style={[styles.button, styles[variant], style]}
     >
+      {variant === 'compact' && <View style={styles.compactOutline} />}
       {isBusy && <ActivityIndicator size={18} color={palette[color]} />}
       {!isBusy && icon && <Icon name={icon} size={isSmall ? 16 : 20} color={color} />}
       <AppText
         variant={isSmall ? 'detailStrong' : variant === 'outlined' ? 'bodyMedium' : 'heading'}
         color={color}
+        maxFontSizeMultiplier={variant === 'compact' ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
         style={[styles.label, variant === 'link' && styles.linkLabel]}
       >
         {label}
@@ -85,9 +90,19 @@ const useStyles = createThemedStyles((palette) => ({
   outlined: { borderWidth: 1, borderColor: palette.outline },
   destructive: { borderWidth: 1, borderColor: palette.error },
   compact: {
-    minHeight: COMPACT_HEIGHT,
+    minHeight: MIN_TOUCH_SIZE,
     gap: SPACE.xs,
+    marginVertical: -COMPACT_INSET,
     paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs + COMPACT_INSET,
+  },
+  compactOutline: {
+    position: 'absolute',
+    top: COMPACT_INSET,
+    bottom: COMPACT_INSET,
+    left: 0,
+    right: 0,
+    borderRadius: CORNER_RADIUS.full,
     borderWidth: 1,
     borderColor: palette.primary,
     backgroundColor: palette.surface,

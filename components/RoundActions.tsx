@@ -35,7 +35,7 @@ export function RoundActions({ actions }: { actions: RoundAction[] }): ReactElem
           <AppText
             variant="caption"
             color="secondary"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.25}
             style={styles.label}
           >
             {label}

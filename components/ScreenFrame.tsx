@@ -1,11 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, useContext, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useCallback, useContext, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE } from '@/constants/theme';
 import { createThemedStyles } from '@/src/hooks/theme';
+import { useBottomBarsStore } from '@/src/stores/bottomBars';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -22,8 +24,17 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  const footerOffset = tabBarHeight ?? insets.bottom;
   const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
+
+  useFocusEffect(
+    useCallback(() => {
+      useBottomBarsStore.setState({ height: footerOffset + footerHeight });
+    }, [footerOffset, footerHeight]),
+  );
+
   return (
     <View style={[styles.frame, { paddingTop: insets.top, paddingBottom }]}>
       <ScreenHeader {...headerProps} />
@@ -40,10 +51,10 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
         <View style={styles.body}>{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
+        <KeyboardStickyView offset={{ opened: footerOffset }}>
           <View
             style={styles.footer}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
           </View>

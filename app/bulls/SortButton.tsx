@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -8,6 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { MIN_TOUCH_SIZE, SPACE } from '@/constants/theme';
 import type { CatalogBull, InstalledCatalog } from '@/src/domain/catalog';
 import { useBullSort } from '@/src/hooks/bullSearch';
+import { useHasLargeText } from '@/src/hooks/fontScale';
 import { useTraitFormatter } from '@/src/hooks/traitFormatter';
 
 import { SortSheet } from './SortSheet';
@@ -25,6 +26,7 @@ export function SortButton({ catalog, bulls, isCompact }: SortButtonProps): Reac
   const { getLabel } = useTraitFormatter();
   const sort = useBullSort(catalog);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasLargeText = useHasLargeText();
   const traitDef = catalog.traitDefsByKey.get(sort.sortKey);
   const label = traitDef ? getLabel(traitDef) : t('bulls.sort.name');
   return (
@@ -32,12 +34,9 @@ export function SortButton({ catalog, bulls, isCompact }: SortButtonProps): Reac
       <Touchable
         aria-label={t('bulls.sort.button', { label })}
         style={styles.button}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsSheetOpen(true);
-        }}
+        onPress={() => setIsSheetOpen(true)}
       >
-        {!isCompact && (
+        {!isCompact && !hasLargeText && (
           <AppText variant="detail" color="secondary">
             {t('bulls.sort.title')}
           </AppText>

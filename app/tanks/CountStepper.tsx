@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { AppTextInput } from '@/components/AppTextInput';
+import { FieldMessage } from '@/components/FieldMessage';
 import { IconButton } from '@/components/IconButton';
 import { CORNER_RADIUS, SPACE, TYPEFACE } from '@/constants/theme';
 import { parseCount } from '@/src/domain/tanks/forms';
@@ -33,7 +34,6 @@ export function CountStepper(props: CountStepperProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const message = error ?? hint;
 
   const renderButton = (step: 1 | -1): ReactElement => (
     <IconButton
@@ -78,16 +78,7 @@ export function CountStepper(props: CountStepperProps): ReactElement {
           {renderButton(1)}
         </View>
       </View>
-      {message ? (
-        <AppText
-          variant="detail"
-          color={error ? 'error' : 'secondary'}
-          role={error ? 'alert' : undefined}
-          style={isLarge && styles.largeMessage}
-        >
-          {message}
-        </AppText>
-      ) : null}
+      <FieldMessage hint={hint} error={error} style={isLarge && styles.largeMessage} />
     </View>
   );
 }

@@ -46,7 +46,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
           <BullThumbnail bullId={line.bullId} isDimmed={isEmpty} />
         )}
         <View style={styles.text}>
-          <AppText variant={namesBull ? 'heading' : 'body'} color={color} numberOfLines={2}>
+          <AppText variant={namesBull ? 'heading' : 'body'} color={color}>
             {tankName ?? line.bullLabel}
           </AppText>
           {details !== '' && (
@@ -97,5 +97,5 @@ const useStyles = createThemedStyles((palette) => ({
   },
   text: { flex: 1 },
   count: { fontSize: 18, lineHeight: 26 },
-  useButton: { minHeight: 44, minWidth: 58 },
+  useButton: { minHeight: 54, minWidth: 58 },
 }));

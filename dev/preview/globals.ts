@@ -3,6 +3,8 @@ import type { FakeServices } from '../fakes';
 export interface PreviewSettings {
   serverUrl: string;
   pushGatewayUrl?: string;
+  /** The phone's text size setting. In a browser, add `?fontScale=2` to the address instead. */
+  fontScale?: number;
 }
 
 declare global {

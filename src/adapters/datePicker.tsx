@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { set } from 'date-fns';
+import { set } from 'date-fns/set';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 

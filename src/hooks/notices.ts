@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
-import { type MessageOptions, showMessage } from 'react-native-flash-message';
+import { hideMessage, type MessageOptions, showMessage } from 'react-native-flash-message';
 
 const SHORT_DURATION_MS = 3_000;
 const LONG_DURATION_MS = 8_000;
@@ -16,6 +16,10 @@ export interface Notice extends MessageOptions {
 function presentNotice(notice: Notice): void {
   showMessage(notice);
   AccessibilityInfo.announceForAccessibility(notice.message);
+}
+
+export function hideNotice(): void {
+  hideMessage();
 }
 
 export function showNotice(message: string, action?: NoticeAction): void {

@@ -96,10 +96,19 @@ function getListCellTop(element: Element | null): number {
   return StyleSheet.flatten(element.props.style)?.top ?? getListCellTop(element.parent);
 }
 
-/** FlashList recycles its cells, so their position, not their order in the tree, is the list order. */
+function isOnInactiveScreen(element: Element | null): boolean {
+  if (!element || element.props.testID === 'overlay-background') return false;
+  return element.props['aria-hidden'] === true || isOnInactiveScreen(element.parent);
+}
+
+/**
+ * Reads the active screen's list, also while a sheet covers it. FlashList recycles its cells, so
+ * their position, not their order in the tree, is the list order.
+ */
 export function getListedTexts(testID: string) {
   return screen
-    .queryAllByTestId(testID)
+    .queryAllByTestId(testID, { includeHiddenElements: true })
+    .filter((element) => !isOnInactiveScreen(element))
     .sort((left, right) => getListCellTop(left) - getListCellTop(right))
     .map((element) => element.props.children);
 }

@@ -58,9 +58,6 @@ jest.mock('zustand', () => {
   };
 });
 
-// An animated notice starts its hide timer after an unmount too, and so outlives the test file.
-jest.requireActual('react-native-flash-message').default.defaultProps.animated = false;
-
 configure({ asyncUtilTimeout: 10_000 });
 
 // Real SQLite and HTTP calls settle between a test's steps, so their updates cannot be inside act.

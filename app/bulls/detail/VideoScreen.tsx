@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import Video from 'react-native-video';
@@ -62,16 +63,19 @@ function VideoPlayer({ url }: { url: string }): ReactElement {
   }
   return (
     <>
-      <Video
-        source={{ uri }}
-        controls
-        paused={status === 'loading'}
-        resizeMode="contain"
-        ignoreSilentSwitch="ignore"
-        style={styles.video}
-        onLoad={() => setStatus('ready')}
-        onError={() => setStatus('failed')}
-      />
+      {/* Rendering throws if React Native's legacy interop layer does not find the native view. */}
+      <ErrorBoundary fallback={null} onError={() => setStatus('failed')}>
+        <Video
+          source={{ uri }}
+          controls
+          paused={status === 'loading'}
+          resizeMode="contain"
+          ignoreSilentSwitch="ignore"
+          style={styles.video}
+          onLoad={() => setStatus('ready')}
+          onError={() => setStatus('failed')}
+        />
+      </ErrorBoundary>
       {status === 'loading' && (
         <ActivityIndicator
           aria-label={t('common.loading')}

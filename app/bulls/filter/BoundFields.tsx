@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { FieldMessage } from '@/components/FieldMessage';
 import { TextField } from '@/components/TextField';
 import { SPACE, TYPEFACE } from '@/constants/theme';
 import { BOUND_NAMES, isDecimalPrefix, type RangeInput } from '@/src/domain/rangeInput';
@@ -63,9 +64,7 @@ export function BoundFields({ trait, onChange, onFocus }: BoundFieldsProps): Rea
         ))}
       </View>
       {error && invalidNames.length > 0 && (
-        <AppText role="alert" variant="detail" color="error">
-          {t(`filters.errors.${error.reason}`)}
-        </AppText>
+        <FieldMessage error={t(`filters.errors.${error.reason}`)} />
       )}
     </View>
   );

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { AppSheet } from '@/components/AppSheet';
 import { ButtonRow } from '@/components/ButtonRow';
@@ -53,6 +54,11 @@ export function FilterSheet({ catalog, onClose }: FilterSheetProps): ReactElemen
     updateFilter(filter);
     onClose();
   };
+  // A sheet rises only on a keyboard event, and Android sends none when the keyboard stays open.
+  const openNameSheet = async (): Promise<void> => {
+    await KeyboardController.dismiss();
+    setIsNameSheetOpen(true);
+  };
   const saveSearch = (name: string): void =>
     createMutation.mutate(buildSavedSearchDraft(name, { filter, sort }, catalog), {
       onSuccess: () => {
@@ -77,7 +83,7 @@ export function FilterSheet({ catalog, onClose }: FilterSheetProps): ReactElemen
               variant="outlined"
               label={t('searches.saveShort')}
               accessibilityLabel={t('searches.save')}
-              onPress={() => runIfValid(() => setIsNameSheetOpen(true))}
+              onPress={() => runIfValid(openNameSheet)}
             />
             <PillButton
               label={

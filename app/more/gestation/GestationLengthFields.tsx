@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BullPickerSheet } from '@/components/BullPickerSheet';
+import { FieldRow } from '@/components/FieldRow';
 import { NoticeBar } from '@/components/NoticeBar';
 import { SelectField } from '@/components/SelectField';
 import { TextField } from '@/components/TextField';
-import { SPACE } from '@/constants/theme';
 import type { Bull } from '@/contract/catalog';
 import { getSireGestation, MAX_GESTATION_DAYS, MIN_GESTATION_DAYS } from '@/src/domain/gestation';
 
@@ -34,7 +34,7 @@ export function GestationLengthFields(props: GestationLengthFieldsProps): ReactE
 
   return (
     <>
-      <View style={styles.row}>
+      <FieldRow>
         <TextField
           label={t('gestation.gestationDays')}
           keyboardType="number-pad"
@@ -52,7 +52,7 @@ export function GestationLengthFields(props: GestationLengthFieldsProps): ReactE
           onClear={() => selectSire(null)}
           style={styles.bullField}
         />
-      </View>
+      </FieldRow>
       {sire && gestationDaysText === String(gestationDays) && (
         <NoticeBar
           icon="information-outline"
@@ -75,7 +75,6 @@ export function GestationLengthFields(props: GestationLengthFieldsProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.sm },
   daysField: { flex: 3 },
   bullField: { flex: 4 },
 });

@@ -2,16 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { AppText } from '@/components/AppText';
+import { FieldRow } from '@/components/FieldRow';
 import { FormTextField } from '@/components/FormTextField';
 import { OptionPicker } from '@/components/OptionPicker';
 import { PillButton } from '@/components/PillButton';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { Section } from '@/components/Section';
-import { SPACE } from '@/constants/theme';
 import { MAX_HEAD_COUNT, MIN_HEAD_COUNT } from '@/src/domain/plan';
 import { ANIMAL_GROUPS, MAX_NAME_LENGTH, nameSchema } from '@/src/domain/protocol';
 import { createWholeNumberSchema } from '@/src/domain/wholeNumber';
@@ -97,7 +97,7 @@ export function PlanForm(origin: PlanFormOrigin): ReactElement {
             protocol={schedule.protocol}
             onSelect={draft.chooseProtocol}
           />
-          <View style={styles.details}>
+          <FieldRow>
             <FormTextField
               control={control}
               name="name"
@@ -117,7 +117,7 @@ export function PlanForm(origin: PlanFormOrigin): ReactElement {
               keyboardType="number-pad"
               style={styles.headCount}
             />
-          </View>
+          </FieldRow>
           <BreedingFields
             schedule={schedule}
             savedSchedule={savedPlan}
@@ -143,7 +143,6 @@ export function PlanForm(origin: PlanFormOrigin): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, rowGap: SPACE.lg },
   name: { flexGrow: 4, flexBasis: 200 },
   headCount: { flexGrow: 1, flexBasis: 100 },
 });

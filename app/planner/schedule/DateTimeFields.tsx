@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { DateField } from '@/components/DateField';
+import { FieldMessage } from '@/components/FieldMessage';
+import { FieldRow } from '@/components/FieldRow';
 import { SPACE } from '@/constants/theme';
 import { parseLocalTime, toLocalDateTime } from '@/src/domain/localTime';
 
@@ -31,7 +32,7 @@ export function DateTimeFields(props: DateTimeFieldsProps): ReactElement {
 
   return (
     <View style={styles.group}>
-      <View style={styles.row}>
+      <FieldRow style={styles.row}>
         <DateField
           label={dateLabel}
           placeholder={t('planner.form.datePlaceholder')}
@@ -48,21 +49,15 @@ export function DateTimeFields(props: DateTimeFieldsProps): ReactElement {
           onChange={(time) => onChange(combineFields(value, time), 'time')}
           style={styles.time}
         />
-      </View>
-      <AppText
-        variant="detail"
-        color={error ? 'error' : 'secondary'}
-        role={error ? 'alert' : undefined}
-      >
-        {error ?? hint}
-      </AppText>
+      </FieldRow>
+      <FieldMessage hint={hint} error={error} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   group: { gap: SPACE.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: SPACE.sm },
+  row: { alignItems: 'flex-end' },
   date: { flexGrow: 4, flexBasis: 158 },
   time: { flexGrow: 3, flexBasis: 122 },
 });

@@ -15,6 +15,7 @@ const LOCALES: Record<Language, string> = { en: 'en-US', es: 'es-MX', pt: 'pt-BR
 export interface AppOptions {
   language: Language;
   safeAreaInsets: { top: number; bottom: number };
+  fontScale: number;
 }
 
 interface AppFixtures {
@@ -29,6 +30,7 @@ interface AppFixtures {
 export const test = baseTest.extend<AppOptions & AppFixtures>({
   language: ['en', { option: true }],
   safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
+  fontScale: [1, { option: true }],
   locale: ({ language }, provide) => provide(LOCALES[language]),
   baseURL: async ({}, provide) => provide(process.env.PREVIEW_URL),
 
@@ -42,14 +44,14 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
 
   t: ({ language }, provide) => provide(createI18n(language).t),
 
-  app: async ({ server, page, t, safeAreaInsets }, provide) => {
+  app: async ({ server, page, t, safeAreaInsets, fontScale }, provide) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
     await page.addInitScript(
       (settings) => {
         globalThis.sirebookSettings = settings;
       },
-      { serverUrl: server.url, pushGatewayUrl: server.pushGatewayUrl },
+      { serverUrl: server.url, pushGatewayUrl: server.pushGatewayUrl, fontScale },
     );
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
