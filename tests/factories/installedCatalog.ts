@@ -4,8 +4,8 @@ import {
   indexCatalog,
   type InstalledCatalog,
   setTraitValue,
-  sortBullsByName,
 } from '@/src/domain/catalog';
+import { sortByText } from '@/src/domain/textOrder';
 
 import { buildSampleCatalog } from './catalog';
 
@@ -19,7 +19,7 @@ export function buildInstalledCatalog(catalog: Catalog = buildSampleCatalog()): 
     version: '2027.1',
     publishedAt: '2027-01-05T12:00:00Z',
     downloadedAt: '2027-01-06T12:00:00Z',
-    bulls: sortBullsByName([...bullsById.values()]),
+    bulls: sortByText([...bullsById.values()], (bull) => bull.name),
     traitDefs: catalog.traitDefs,
   });
 }
