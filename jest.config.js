@@ -28,6 +28,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core unused, which doubles the time on a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...baseProject,
