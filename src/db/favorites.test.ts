@@ -1,3 +1,4 @@
+import { MAX_FAVORITE_NOTE_LENGTH } from '@/src/domain/favorites';
 import { buildFavorite, storeFavorites } from '@/tests/factories/favorite';
 import { openTestDatabases } from '@/tests/support/databases';
 
@@ -30,6 +31,13 @@ test('rejects a note for a bullId that has no favorite', async () => {
   const database = await openDatabaseWith();
 
   await expect(updateFavoriteNote(database, 'b7', 'Note')).rejects.toThrow('bullId b7');
+});
+
+test('rejects a note that the backup schema would refuse', async () => {
+  const database = await openDatabaseWith(buildFavorite());
+  const note = 'x'.repeat(MAX_FAVORITE_NOTE_LENGTH + 1);
+
+  await expect(updateFavoriteNote(database, 'cedar-rim-landmark', note)).rejects.toThrow('too_big');
 });
 
 test('deletes only the given bullId', async () => {

@@ -1,4 +1,4 @@
-import type { Favorite } from '@/src/domain/favorites';
+import { type Favorite, favoriteSchema } from '@/src/domain/favorites';
 import type { SqlExecutor } from '@/src/services/database';
 
 /** Returns the favorites in the order in which they were added. */
@@ -26,7 +26,7 @@ export async function updateFavoriteNote(
   note: string,
 ): Promise<void> {
   const rowCount = await executor.run('UPDATE favorites SET note = ? WHERE bull_id = ?', [
-    note,
+    favoriteSchema.shape.note.parse(note),
     bullId,
   ]);
   if (rowCount === 0) throw new Error(`No favorite has bullId ${bullId}`);

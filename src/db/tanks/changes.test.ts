@@ -1,3 +1,4 @@
+import { MAX_NOTE_LENGTH } from '@/src/domain/tanks/entities';
 import {
   buildChange,
   buildLine,
@@ -33,6 +34,14 @@ describe('use', () => {
       delta: -2,
       ...change,
     });
+  });
+
+  test('rejects a note that the backup schema would refuse', async () => {
+    const { database, lineId } = await setUpTank();
+    const change = buildChange({ note: 'x'.repeat(MAX_NOTE_LENGTH + 1) });
+    await expect(
+      commitOperation(database, { type: 'use', lineId, count: 1 }, change),
+    ).rejects.toThrow('note');
   });
 
   test('rejects a count above the stored count and reports the stored count', async () => {
@@ -249,4 +258,9 @@ test.each([
 ])('the database rejects %s', async (sql, expectedError) => {
   const { database } = await setUpTank();
   await expect(database.run(sql)).rejects.toThrow(expectedError);
+});
+
+test('saveFill rejects a filledOn that the backup schema would refuse', async () => {
+  const { database, tankId } = await setUpTank();
+  await expect(storeFill(database, tankId, '20271-01-01')).rejects.toThrow('filledOn');
 });

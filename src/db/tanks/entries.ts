@@ -1,6 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { Change, HistoryEntry, InventoryLine } from '@/src/domain/tanks/entities';
+import {
+  type Change,
+  type HistoryEntry,
+  historyEntrySchema,
+  type InventoryLine,
+} from '@/src/domain/tanks/entities';
 import { calculateStrawCount, InventoryRefusalError } from '@/src/domain/tanks/refusal';
 import type { SqlExecutor } from '@/src/services/database';
 
@@ -24,7 +29,8 @@ export async function applyEntry(
   const straws = calculateStrawCount(line, entry.delta);
   const updatedLine = { ...line, straws };
   await lineTable.write(transaction, [updatedLine]);
-  await historyTable.write(transaction, [entry]);
+  // An entry cannot be edited, so an invalid one would make every later backup fail.
+  await historyTable.write(transaction, [historyEntrySchema.parse(entry)]);
   if (line.removedAt === null) {
     await transaction.run(
       'UPDATE tanks SET canister_count = ? WHERE id = ? AND canister_count < ?',

@@ -1,6 +1,12 @@
 import isEqual from 'fast-deep-equal';
 
-import type { InventoryLine, NitrogenFill, Tank, TankSettings } from '@/src/domain/tanks/entities';
+import {
+  type InventoryLine,
+  type NitrogenFill,
+  nitrogenFillSchema,
+  type Tank,
+  type TankSettings,
+} from '@/src/domain/tanks/entities';
 import { getHighestCanister, type TankSummary } from '@/src/domain/tanks/inventory';
 import { InventoryRefusalError } from '@/src/domain/tanks/refusal';
 import type { SqlExecutor } from '@/src/services/database';
@@ -82,6 +88,6 @@ export function readFills(executor: SqlExecutor, tankId: string): Promise<Nitrog
   );
 }
 
-export function saveFill(transaction: SqlExecutor, fill: NitrogenFill): Promise<void> {
-  return fillTable.write(transaction, [fill]);
+export async function saveFill(transaction: SqlExecutor, fill: NitrogenFill): Promise<void> {
+  await fillTable.write(transaction, [nitrogenFillSchema.parse(fill)]);
 }
