@@ -2,8 +2,9 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import * as Haptics from 'expo-haptics';
 
 import type { LineContents } from '@/src/domain/tanks/entities';
-import { storeTank } from '@/tests/factories/tanks';
-import { readTankTables } from '@/tests/support/inventory';
+import { buildPlan } from '@/tests/factories/plan';
+import { buildChange, storeTank } from '@/tests/factories/tanks';
+import { commitOperation, readTankTables } from '@/tests/support/inventory';
 import {
   enterText,
   getListedTexts,
@@ -89,6 +90,18 @@ test('the history shows a note and undoes the latest change', async () => {
   await screen.findByText(/^Used .* Undone$/);
   await pressButton('Back');
   await waitForCounts(['10']);
+});
+
+test('the history says that undoing a breeding’s entry undoes the whole breeding', async () => {
+  const { userDatabase } = await openTank();
+  const [line] = (await readTankTables(userDatabase)).lines;
+  const change = buildChange({ planId: buildPlan().id });
+  await commitOperation(userDatabase, { type: 'use', lineId: line!.id, count: 2 }, change);
+  await pressButton('History');
+
+  await pressButton('Undo latest change');
+
+  expect(await screen.findByText(/The whole breeding is undone/)).toBeOnTheScreen();
 });
 
 test('moving straws to a higher canister adds canisters to the tank', async () => {

@@ -87,6 +87,7 @@ function UndoButton({ entry }: { entry: HistoryEntry }): ReactElement {
       entry.bullLabel,
       `${t(`tanks.history.kinds.${entry.kind}`)} (${formatSignedNumber(entry.delta)})`,
       formatDateTime(new Date(entry.occurredAt)),
+      ...(entry.planId ? ['', t('tanks.history.undoBreeding')] : []),
     ];
     const isConfirmed = await requestConfirmation({
       title: t('tanks.history.undoTitle'),

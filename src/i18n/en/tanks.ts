@@ -175,6 +175,7 @@ export const tanks = {
     undone: 'Undone',
     undoLatest: 'Undo latest change',
     undoTitle: 'Undo this change?',
+    undoBreeding: 'The whole breeding is undone, in every cane and tank it used.',
     undoneNotice: 'Change undone',
   },
   nitrogen: {

@@ -182,6 +182,7 @@ export const tanks: Translation<typeof english> = {
     undone: 'Anulado',
     undoLatest: 'Deshacer último cambio',
     undoTitle: '¿Deshacer este cambio?',
+    undoBreeding: 'Se deshace todo el servicio, en todos los bastones y termos que usó.',
     undoneNotice: 'Cambio deshecho',
   },
   nitrogen: {

@@ -182,6 +182,7 @@ export const tanks: Translation<typeof english> = {
     undone: 'Estornado',
     undoLatest: 'Desfazer última alteração',
     undoTitle: 'Desfazer esta alteração?',
+    undoBreeding: 'Toda a IA é desfeita, em todos os racks e botijões usados.',
     undoneNotice: 'Alteração desfeita',
   },
   nitrogen: {
