@@ -7,6 +7,8 @@ import { SPACE } from '@/constants/theme';
 import type { CatalogBull } from '@/src/domain/catalog';
 import { matchesSearchTerms, parseSearchTerms } from '@/src/domain/searchText';
 import { useCatalog } from '@/src/hooks/catalog';
+import { useFavoriteBullIds } from '@/src/hooks/favorites';
+import { useBullIdsOnHand } from '@/src/hooks/tanks';
 
 import { AppSheet } from './AppSheet';
 import { AppText } from './AppText';
@@ -16,25 +18,25 @@ import { SearchField } from './SearchField';
 
 interface BullPickerSheetProps {
   title: string;
-  /** Listed first, such as favorites or the bulls on hand. */
-  priorityBullIds?: ReadonlySet<string>;
   onSelect: (bull: CatalogBull) => void;
   /** Offers the search text as the name of a bull that is not in the catalog. */
   onSelectTypedName?: (name: string) => void;
   onClose: () => void;
 }
 
+/** Lists the favorites and the bulls on hand first. */
 export function BullPickerSheet(props: BullPickerSheetProps): ReactElement {
-  const { title, priorityBullIds, onSelect, onSelectTypedName, onClose } = props;
+  const { title, onSelect, onSelectTypedName, onClose } = props;
   const { t } = useTranslation();
   const { data: catalog } = useCatalog();
+  const priorityBullIds = new Set([...useFavoriteBullIds(), ...useBullIdsOnHand()]);
   const [query, setQuery] = useState('');
 
   const terms = parseSearchTerms(query);
   const matches = catalog?.bulls.filter((bull) => matchesSearchTerms(bull.searchText, terms)) ?? [];
   const bulls = [
-    ...matches.filter((bull) => priorityBullIds?.has(bull.id)),
-    ...matches.filter((bull) => !priorityBullIds?.has(bull.id)),
+    ...matches.filter((bull) => priorityBullIds.has(bull.id)),
+    ...matches.filter((bull) => !priorityBullIds.has(bull.id)),
   ];
   const typedName = query.trim();
 

@@ -11,7 +11,6 @@ import { isOneKnownBreed, MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/src/d
 import { getTraitsOfBulls, groupTraits } from '@/src/domain/traits';
 import { useCatalog } from '@/src/hooks/catalog';
 import { useComparedBulls, useToggleComparedBull } from '@/src/hooks/comparison';
-import { useFavoriteBullIds } from '@/src/hooks/favorites';
 import { useSettings } from '@/src/hooks/settings';
 import { useShareText } from '@/src/hooks/sharing';
 import { useTraitFormatter } from '@/src/hooks/traitFormatter';
@@ -26,7 +25,6 @@ export function CompareScreen(): ReactElement {
   const { data: catalog } = useCatalog();
   const bulls = useComparedBulls();
   const toggleBull = useToggleComparedBull();
-  const favoriteBullIds = useFavoriteBullIds();
   const shareText = useShareText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -91,7 +89,6 @@ export function CompareScreen(): ReactElement {
       {isPickerOpen && (
         <BullPickerSheet
           title={t('compare.add')}
-          priorityBullIds={favoriteBullIds}
           onSelect={addBull}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
 import { toLocalDate } from '@/src/domain/localTime';
 import {
   enterText,
+  getListedBullNames,
   openTab,
   pickDate,
   pressButton,
@@ -50,6 +51,18 @@ it('takes the gestation length of the chosen bull', async () => {
   await pressButton(/Cedar Rim Landmark/);
 
   expect(screen.getByLabelText('Gestation days')).toHaveDisplayValue('279');
+});
+
+it('offers a favorite first', async () => {
+  await openTab('bulls');
+  await pressButton(/Sandhill Advance/);
+  await pressButton('Add to favorites');
+  await screen.findByRole('button', { name: 'Remove from favorites' });
+  await openTab('more');
+
+  await pressButton('Bull');
+
+  await waitFor(() => expect(getListedBullNames()[0]).toBe('Sandhill Advance 40K'));
 });
 
 it('says so when the chosen bull has no gestation length', async () => {

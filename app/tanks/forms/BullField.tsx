@@ -8,8 +8,6 @@ import { SelectField } from '@/components/SelectField';
 import { TextField } from '@/components/TextField';
 import type { InventoryLine } from '@/src/domain/tanks/entities';
 import { useBull, useCatalog } from '@/src/hooks/catalog';
-import { useFavoriteBullIds } from '@/src/hooks/favorites';
-import { useBullIdsOnHand } from '@/src/hooks/tanks';
 
 const MAX_TYPED_NAME_LENGTH = 100;
 
@@ -26,8 +24,6 @@ export function BullField({ value, isInvalid, onChange }: BullFieldProps): React
   const { t } = useTranslation();
   const { data: catalog } = useCatalog();
   const bull = useBull(value.bullId);
-  const bullIdsOnHand = useBullIdsOnHand();
-  const favoriteBullIds = useFavoriteBullIds();
   const [isPicking, setIsPicking] = useState(false);
   const fieldProps = {
     label: t('tanks.fields.bull'),
@@ -65,7 +61,6 @@ export function BullField({ value, isInvalid, onChange }: BullFieldProps): React
       {isPicking && (
         <BullPickerSheet
           title={t('tanks.lineForm.pickerTitle')}
-          priorityBullIds={new Set([...bullIdsOnHand, ...favoriteBullIds])}
           onSelect={({ id, name }) => selectBull({ bullId: id, bullLabel: name })}
           onSelectTypedName={(name) => selectBull({ bullId: null, bullLabel: name })}
           onClose={() => setIsPicking(false)}
