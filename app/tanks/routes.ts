@@ -11,7 +11,14 @@ declare module '../navigation/types' {
     TankHistory: { tankId: string };
     TankNitrogen: { tankId: string };
     TankForm: { tankId?: string };
-    LineForm: { tankId?: string; lineId?: string; bullId?: string; canister?: number };
+    /** `bullLabel` names a bull that the catalog lacks. */
+    LineForm: {
+      tankId?: string;
+      lineId?: string;
+      bullId?: string;
+      bullLabel?: string;
+      canister?: number;
+    };
   }
 }
 

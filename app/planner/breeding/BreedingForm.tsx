@@ -121,7 +121,10 @@ export function BreedingForm(props: BreedingFormProps): ReactElement {
               action={{
                 label: t('breeding.addStraws'),
                 onPress: () =>
-                  navigation.navigate('LineForm', { bullId: bull.bullId ?? undefined }),
+                  navigation.navigate('LineForm', {
+                    bullId: bull.bullId ?? undefined,
+                    bullLabel: bull.bullLabel,
+                  }),
               }}
             />
           )}

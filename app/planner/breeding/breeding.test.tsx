@@ -99,3 +99,16 @@ it('records a past breeding from the footer, which then drops the button', async
   await screen.findByRole('button', { name: 'Record more' });
   expect(screen.queryByRole('button', { name: 'Record breeding' })).toBeNull();
 });
+
+it('carries a typed sire into the form that adds his straws', async () => {
+  await openPlan();
+  await pressButton('Add sire');
+  await enterText('Bull', 'Big Blue');
+  await pressButton('Save');
+  await pressButton('Record breeding');
+
+  await pressButton('Add straws');
+  await pressButton('Add to tank');
+
+  expect(await screen.findByRole('button', { name: 'Use 10 straws' })).toBeOnTheScreen();
+});

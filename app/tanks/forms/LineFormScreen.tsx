@@ -15,7 +15,7 @@ import { type ScreenProps, useAppNavigation } from '../../navigation/types';
 const DEFAULT_STRAW_COUNT = 10;
 
 export function LineFormScreen({ route }: ScreenProps<'LineForm'>): ReactElement {
-  const { tankId, lineId, bullId, canister = 1 } = route.params;
+  const { tankId, lineId, bullId, bullLabel = '', canister = 1 } = route.params;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const tanksQuery = useTanks();
@@ -48,8 +48,8 @@ export function LineFormScreen({ route }: ScreenProps<'LineForm'>): ReactElement
 
   const newContents = {
     tankId: tank.id,
-    bullId: bull?.id ?? null,
-    bullLabel: bull?.name ?? '',
+    bullId: bullId ?? null,
+    bullLabel: bull?.name ?? bullLabel,
     canister,
     cane: '',
     straws: DEFAULT_STRAW_COUNT,
