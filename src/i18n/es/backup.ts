@@ -111,14 +111,14 @@ export const backup: Translation<typeof english> = {
     lang: 'Idioma',
     theme: 'Tema',
     units: 'Unidades',
-    notifyNews: 'Avisos de noticias',
-    notifyData: 'Avisos del catálogo',
+    notifyNews: 'Notificaciones de noticias',
+    notifyData: 'Notificaciones del catálogo',
     chosenRepId: 'Su representante',
   },
   changeTypes: {
     added: 'Nuevo',
-    changed: 'Cambia',
-    removed: 'Se quita',
+    changed: 'Modificado',
+    removed: 'Eliminado',
   },
   changeCount_one: '{{count, number}} cambio',
   changeCount_other: '{{count, number}} cambios',
@@ -155,7 +155,7 @@ export const backup: Translation<typeof english> = {
     },
     newerFormat: {
       title: 'Este archivo requiere un Sirebook más reciente',
-      message: 'Se guardó con una versión posterior. Actualice la aplicación e intente de nuevo.',
+      message: 'Se guardó con una versión posterior. Actualice la aplicación e inténtelo de nuevo.',
     },
     oversized: {
       title: 'Este archivo es demasiado grande',

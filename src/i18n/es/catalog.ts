@@ -8,7 +8,7 @@ export const catalog: Translation<typeof english> = {
     summary:
       'Descargue el catálogo una vez. Busque, compare y planifique en cualquier lugar del campo.',
     restore: 'Restaurar',
-    skip: 'Usar primero planes y termos',
+    skip: 'Empezar con planes y termos',
   },
   missing: {
     title: 'Aún no hay catálogo',

@@ -19,7 +19,7 @@ export const gestation: Translation<typeof english> = {
   secondDate: 'Segunda fecha de servicio (opcional)',
   secondDateHint: 'Un segundo servicio o el último día de la temporada.',
   addDate: 'Agregar fecha',
-  expectedCalving: 'Parto esperado',
+  expectedCalving: 'Parto previsto',
   breedOn: 'Servir el',
   remaining_one: 'falta {{count, number}} día',
   remaining_other: 'faltan {{count, number}} días',

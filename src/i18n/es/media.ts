@@ -5,7 +5,7 @@ export const media: Translation<typeof english> = {
   availableOnline: 'Disponible con conexión',
   loadFailed: 'No se pudo cargar',
   offlineNotice: 'Sin conexión. Se muestran las fotos guardadas en este teléfono.',
-  failed: 'La descarga falló. Revise su conexión e intente de nuevo.',
+  failed: 'La descarga falló. Revise su conexión e inténtelo de nuevo.',
   photo: 'Foto {{position}} de {{total}}',
   progenyPhoto: 'Foto de progenie {{position}} de {{total}}',
   progeny: 'Progenie',
@@ -15,7 +15,7 @@ export const media: Translation<typeof english> = {
   player: {
     offlineMessage: 'Conéctese a internet para ver este video.',
     failedTitle: 'El video no se reprodujo',
-    failedMessage: 'Puede que la señal sea débil. Intente de nuevo o véalo en el navegador.',
+    failedMessage: 'Puede que la señal sea débil. Inténtelo de nuevo o véalo en el navegador.',
     openInBrowser: 'Abrir en el navegador',
   },
   share: {
@@ -43,7 +43,7 @@ export const media: Translation<typeof english> = {
     downloading: 'Descargando fotos',
     connect: 'Conéctese para descargar las fotos que faltan.',
     complete: 'Todas las fotos están guardadas.',
-    incomplete_one: 'No se pudo descargar {{count, number}} foto. Intente más tarde.',
-    incomplete_other: 'No se pudieron descargar {{count, number}} fotos. Intente más tarde.',
+    incomplete_one: 'No se pudo descargar {{count, number}} foto. Inténtelo más tarde.',
+    incomplete_other: 'No se pudieron descargar {{count, number}} fotos. Inténtelo más tarde.',
   },
 };

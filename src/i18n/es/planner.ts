@@ -26,7 +26,7 @@ export const planner: Translation<typeof english> = {
     heatDetection: 'Detección de celo {{date}}',
     starts: 'empieza el {{date}}',
     stepsPast: 'pasos transcurridos: {{pastCount}} de {{stepCount}}',
-    calving: 'Partos hacia el {{date}}',
+    calving: 'Partos alrededor del {{date}}',
     timingViolation: 'Horario fuera del protocolo',
   },
   status: {
@@ -70,8 +70,9 @@ export const planner: Translation<typeof english> = {
     save: 'Guardar plan',
     fixFields: 'Revise los campos marcados en rojo.',
     firstStepPast:
-      'El primer paso ya pasó. La fecha de servicio más próxima posible es el {{date}}.',
-    stepPast: '«{{step}}» ya pasó. La fecha de servicio más próxima posible es el {{date}}.',
+      'La fecha del primer paso ya pasó. La fecha de servicio más próxima posible es el {{date}}.',
+    stepPast:
+      'La fecha de “{{step}}” ya pasó. La fecha de servicio más próxima posible es el {{date}}.',
     useDate: 'Usar el {{date}}',
     replaceTitle: '¿Reemplazar todos los pasos?',
     replaceMessage:
@@ -85,8 +86,8 @@ export const planner: Translation<typeof english> = {
     estradiol: 'Con estradiol · ilegal en Estados Unidos',
     days_one: '{{count}} día',
     days_other: '{{count}} días',
-    trips_one: '{{count}} paso por la manga',
-    trips_other: '{{count}} pasos por la manga',
+    trips_one: '{{count}} pasada por la manga',
+    trips_other: '{{count}} pasadas por la manga',
     needsHeatDetection: 'con detección de celo',
     noHeatDetection: 'sin detección de celo',
     sources: {
@@ -95,7 +96,7 @@ export const planner: Translation<typeof english> = {
       user: 'Fuente: protocolo propio',
     },
     delete: 'Eliminar {{name}}',
-    deleteTitle: '¿Eliminar «{{name}}»?',
+    deleteTitle: '¿Eliminar “{{name}}”?',
     deleteMessage: 'Los planes hechos con este protocolo conservan sus pasos.',
     saveTitle: 'Guardar como protocolo propio',
     saveSubtitle: 'Use estos pasos y horarios en planes nuevos',
@@ -143,7 +144,7 @@ export const planner: Translation<typeof english> = {
     remainingAi: 'IA a las restantes',
   },
   guidance: {
-    heatDetectionStart: 'Insemine unas 12 horas después de que se deje montar.',
+    heatDetectionStart: 'Insemine unas 12 horas después de que la hembra se deje montar.',
     mgaStart: 'Suministre MGA 14 días seguidos. Nunca a vacas.',
     mgaEnd: 'No insemine en el celo de los días siguientes.',
   },
@@ -157,12 +158,12 @@ export const planner: Translation<typeof english> = {
     secondPgfValid: '{{elapsed}} después de la primera PGF · aplique de {{start}} a {{end}}',
     secondPgfInvalid:
       '{{elapsed}} después de la primera PGF. El protocolo indica de {{minHours}} a {{maxHours}} h:\n{{start}} a {{end}}',
-    treatmentInvalid: '{{elapsed}} después de «{{reference}}». El protocolo indica {{expected}}.',
+    treatmentInvalid: '{{elapsed}} después de “{{reference}}”. El protocolo indica {{expected}}.',
     missingReference: 'Falta antes de este paso la PGF desde la que se cuenta su hora.',
     confirmTitle: '¿Guardar fuera del protocolo?',
     confirmMessage: 'Con estos horarios puede bajar la preñez. El plan queda marcado.',
     confirm: 'Guardar de todos modos',
-    outOfOrder: '«{{step}}» debe ir después de «{{previousStep}}» ({{previousTime}}).',
+    outOfOrder: '“{{step}}” debe ir después de “{{previousStep}}” ({{previousTime}}).',
   },
   schedule: {
     title: 'Cronograma',
@@ -189,7 +190,7 @@ export const planner: Translation<typeof english> = {
     save: 'Guardar paso',
     reset: 'Restablecer',
     remove: 'Quitar',
-    removeTitle: '¿Quitar «{{step}}»?',
+    removeTitle: '¿Quitar “{{step}}”?',
     removeMessage: 'Se quita del cronograma, los insumos y los recordatorios.',
   },
   pastSteps: {
@@ -240,7 +241,7 @@ export const planner: Translation<typeof english> = {
     complete: 'Marcar como completado',
     reopen: 'Reabrir plan',
     delete: 'Eliminar plan',
-    deleteTitle: '¿Eliminar «{{name}}»?',
+    deleteTitle: '¿Eliminar “{{name}}”?',
     deleteMessage:
       'También se quitan sus eventos del calendario y sus recordatorios. No se puede deshacer.',
     deleted: 'Plan eliminado',

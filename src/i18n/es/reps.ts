@@ -11,7 +11,7 @@ export const reps: Translation<typeof english> = {
     nearest: 'Por cercanía',
     matches: 'Resultados',
   },
-  noMatch: 'No hay representante para «{{query}}», así que se muestran todos.',
+  noMatch: 'No hay representante para “{{query}}”, así que se muestran todos.',
   relations: {
     serves: 'Atiende {{area}}',
     nearby: 'Cerca de {{area}}',
@@ -37,7 +37,7 @@ export const reps: Translation<typeof english> = {
     message: 'Busque quién atiende su zona ahora.',
   },
   myRep: 'Mi representante',
-  myRepHint: 'Recibe sus consultas de toros',
+  myRepHint: 'Recibe sus consultas sobre toros',
   fields: {
     phone: 'Teléfono',
     email: 'Correo electrónico',

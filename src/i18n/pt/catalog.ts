@@ -7,7 +7,7 @@ export const catalog: Translation<typeof english> = {
     headline: 'Todos os touros,\nmesmo sem sinal',
     summary: 'Baixe o catálogo uma vez. Busque, compare e planeje em qualquer lugar da fazenda.',
     restore: 'Restaurar',
-    skip: 'Usar antes planos e botijões',
+    skip: 'Começar por planos e botijões',
   },
   missing: {
     title: 'Ainda sem catálogo',

@@ -43,8 +43,8 @@ export const filters: Translation<typeof english> = {
   applyCount_zero: 'Aplicar · 0 touros',
   applyCount_one: 'Aplicar · {{count, number}} touro',
   applyCount_other: 'Aplicar · {{count, number}} touros',
-  missingValues_one: '{{count, number}} touro de fora por falta de valor',
-  missingValues_other: '{{count, number}} touros de fora por falta de valor',
+  missingValues_one: '{{count, number}} touro de fora por falta de dado',
+  missingValues_other: '{{count, number}} touros de fora por falta de dado',
   noMatches: {
     checkSpelling: 'Confira a grafia ou tente parte do nome ou do código.',
     message: 'Este filtro é o que mais exclui: {{criterion}}',

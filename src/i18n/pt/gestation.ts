@@ -17,7 +17,7 @@ export const gestation: Translation<typeof english> = {
   bull: 'Touro',
   chooseBull: 'Escolher',
   secondDate: 'Segunda data de inseminação (opcional)',
-  secondDateHint: 'Um repasse ou o último dia da estação.',
+  secondDateHint: 'Uma segunda IA ou o último dia da estação.',
   addDate: 'Adicionar data',
   expectedCalving: 'Parto previsto',
   breedOn: 'Inseminar em',

@@ -143,7 +143,7 @@ export const planner: Translation<typeof english> = {
     remainingAi: 'IA nas restantes',
   },
   guidance: {
-    heatDetectionStart: 'Insemine cerca de 12 horas após aceitar a monta.',
+    heatDetectionStart: 'Insemine cerca de 12 horas após a fêmea aceitar a monta.',
     mgaStart: 'Forneça MGA por 14 dias seguidos. Nunca para vacas.',
     mgaEnd: 'Não insemine no cio dos dias seguintes.',
   },
@@ -173,7 +173,7 @@ export const planner: Translation<typeof english> = {
     useProtocolTime: 'Usar o horário do protocolo',
     editHint: 'Edita esta etapa',
     addStep: 'Adicionar etapa',
-    resetSteps: 'Restaurar etapas',
+    resetSteps: 'Redefinir etapas',
   },
   step: {
     editTitle: 'Editar etapa',
@@ -187,7 +187,7 @@ export const planner: Translation<typeof english> = {
     actionError: 'Escolha um tratamento ou descreva a tarefa.',
     note: 'Observação',
     save: 'Salvar etapa',
-    reset: 'Restaurar',
+    reset: 'Redefinir',
     remove: 'Remover',
     removeTitle: 'Remover “{{step}}”?',
     removeMessage: 'Ela sai do cronograma, dos insumos e dos lembretes.',
@@ -256,7 +256,7 @@ export const planner: Translation<typeof english> = {
     outOfDate: 'Sua agenda está desatualizada e pode mostrar horários errados para este plano.',
     outOfDateShort: 'Agenda desatualizada',
     denied: 'O Sirebook não tem permissão para usar sua agenda. O plano continua salvo.',
-    failed: 'Não foi possível atualizar sua agenda. O plano continua salvo. Tente novamente.',
+    failed: 'Não foi possível atualizar sua agenda. O plano continua salvo. Tente de novo.',
     eventSource: 'Plano do Sirebook {{planId}}',
   },
   reminders: {

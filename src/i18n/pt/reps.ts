@@ -37,7 +37,7 @@ export const reps: Translation<typeof english> = {
     message: 'Veja quem atende sua região agora.',
   },
   myRep: 'Meu representante',
-  myRepHint: 'Recebe suas consultas de touros',
+  myRepHint: 'Recebe suas consultas sobre touros',
   fields: {
     phone: 'Telefone',
     email: 'Endereço de e-mail',
