@@ -9,7 +9,7 @@ import { requestConfirmation } from '@/src/stores/confirmation';
 /** Resolves to false when the plan was refused, declined or not stored. */
 type CommitPlan = (changes: PlanChanges & Schedule) => Promise<boolean>;
 
-/** The only way in which a screen stores a schedule: it checks, saves, and updates the calendar. */
+/** Validates and saves a schedule, then updates the calendar. Screens store schedules only here. */
 export function useCommitPlan(savedSchedule: Schedule | null): CommitPlan {
   const text = usePlanText();
   const savePlan = useSavePlan();

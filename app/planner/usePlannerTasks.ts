@@ -17,7 +17,7 @@ function runNowAndOnForeground(task: () => void): () => void {
   return focusManager.subscribe((isFocused) => isFocused && task());
 }
 
-/** Keeps reminders and calendar events in step with the stored plans, however those changed. */
+/** Synchronizes reminders and calendar events with the stored plans, however those changed. */
 export function usePlannerTasks(): void {
   const { reminders } = useServices();
   const navigation = useAppNavigation();

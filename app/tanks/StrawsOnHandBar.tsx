@@ -32,7 +32,7 @@ export function StrawsOnHandBar({ bullId, style }: StrawsOnHandBarProps): ReactE
   const openStock = ({ tank, canister }: CanisterStock): void =>
     navigation.navigate('TankDetail', { tankId: tank.id, canister });
   const tankNames = new Set(stocks.map((stock) => stock.tank.name));
-  const whereabouts = stocks.length === 1 ? describeStock(firstStock) : [...tankNames].join(', ');
+  const locationText = stocks.length === 1 ? describeStock(firstStock) : [...tankNames].join(', ');
 
   return (
     <>
@@ -41,7 +41,7 @@ export function StrawsOnHandBar({ bullId, style }: StrawsOnHandBarProps): ReactE
         message={
           <>
             <AppText variant="detailStrong">{total}</AppText>
-            {` · ${whereabouts}`}
+            {` · ${locationText}`}
           </>
         }
         onPress={() => (stocks.length === 1 ? openStock(firstStock) : setIsChoosing(true))}

@@ -9,7 +9,7 @@ import { useServices } from '@/src/services';
 
 import { useAppNavigation } from '../navigation/types';
 
-/** Keeps the nitrogen reminders in step with the tanks, and opens the tank of a tapped reminder. */
+/** Synchronizes the nitrogen reminders with the tanks, and opens the tank of a tapped reminder. */
 export function useTankTasks(): void {
   const { t } = useTranslation();
   const { reminders } = useServices();

@@ -64,7 +64,7 @@ function findStubPath(pathname: string): StubPath | undefined {
   return exactPath ?? (pathname.startsWith('/catalog/') ? '/catalog/:version' : undefined);
 }
 
-/** Serves fixed JSON on loopback, with only the fields that the specification requires. */
+/** Serves fixed JSON on loopback, with only the fields that docs/http-api.md requires. */
 export async function startStubServer(options: StubServerOptions = {}): Promise<StubServer> {
   let { catalog, meta, news = [], reps = [] } = options;
   const faults = new Map<StubPath, StubFault>();

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildRep } from '@/tests/support/server/factories';
+import { buildRep } from '@/tests/factories/reps';
 import { AUTHORIZATION_HEADER, startTestServer } from '@/tests/support/server/testServer';
 
 const JSON_HEADERS = { ...AUTHORIZATION_HEADER, 'content-type': 'application/json' };

@@ -1,5 +1,6 @@
 import { newsFeedSchema } from '@/contract/news';
-import { buildNewsDraft, buildRep } from '@/tests/support/server/factories';
+import { buildRep } from '@/tests/factories/reps';
+import { buildNewsDraft } from '@/tests/support/server/factories';
 import { startTestServer } from '@/tests/support/server/testServer';
 
 let server;

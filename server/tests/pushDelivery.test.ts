@@ -103,9 +103,9 @@ test('two instances send to each device of several batches once', async () => {
 test.each(['Unregistered', 'Requested entity was not found.'])(
   'deletes a token that fails with "%s"',
   async (error) => {
-    await server.registerDevice({ token: 'dead' });
+    await server.registerDevice({ token: 'expired' });
     await server.registerDevice({ token: 'live' });
-    gateway.setTokenError('dead', error);
+    gateway.setTokenError('expired', error);
     await publishAndDeliverNews();
     const devices = await executeSql(server.databaseUrl, 'SELECT token FROM devices');
     expect(devices).toEqual([{ token: 'live' }]);

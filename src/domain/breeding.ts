@@ -22,7 +22,7 @@ export const sireFormSchema = z.object({
   isSexed: planSireSchema.shape.isSexed,
 });
 
-/** Travels with its plan, so a phone without the tank's history knows of the breeding too. */
+/** Exported with its plan, so a phone without the tank's history also lists the breeding. */
 export const breedingSchema = z.object({
   /** The `changeId` of the history entries that subtracted the straws. */
   id: z.uuid(),

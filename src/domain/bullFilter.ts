@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 import { BREEDS } from '@/contract/breeds';
@@ -43,11 +44,10 @@ export function removeCriterion(filter: BullFilter, criterion: BullFilter): Bull
   };
 }
 
-function serializeFilter({ query, breeds, ranges, isOnHandOnly }: BullFilter): string {
-  const limits = ranges.map((range) => [range.traitKey, range.min, range.max, range.maxPercentile]);
-  return JSON.stringify([query, [...breeds].sort(), limits, isOnHandOnly]);
-}
-
 export function isSameFilter(left: BullFilter, right: BullFilter): boolean {
-  return serializeFilter(left) === serializeFilter(right);
+  const sortBreeds = (filter: BullFilter): BullFilter => ({
+    ...filter,
+    breeds: [...filter.breeds].sort(),
+  });
+  return isEqual(sortBreeds(left), sortBreeds(right));
 }

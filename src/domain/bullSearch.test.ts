@@ -6,8 +6,8 @@ import { findMostRestrictiveCriterion, hasMixedBreeds, searchBulls } from './bul
 const { bulls } = buildInstalledCatalog();
 const BULL_IDS_ON_HAND = new Set(['cedar-rim-landmark', 'sandhill-advance-40k', 'retired-bull']);
 
-const search = (filter) => searchBulls(bulls, buildFilter(filter), BULL_IDS_ON_HAND);
-const searchNames = (filter) => search(filter).bulls.map((bull) => bull.name);
+const runSearch = (filter) => searchBulls(bulls, buildFilter(filter), BULL_IDS_ON_HAND);
+const searchNames = (filter) => runSearch(filter).bulls.map((bull) => bull.name);
 
 describe('searchBulls', () => {
   test.each([
@@ -46,7 +46,7 @@ describe('searchBulls', () => {
   });
 
   test('counts a value without a percentile as missing under maxPercentile', () => {
-    const result = search({
+    const result = runSearch({
       breeds: ['angus'],
       ranges: [buildRange('Milk', { maxPercentile: 50 })],
     });
@@ -57,11 +57,11 @@ describe('searchBulls', () => {
   test('omits a bull that is outside another range from missingValueCount', () => {
     const ranges = [buildRange('CED', { min: 10 }), buildRange('WW', { min: 80 })];
 
-    expect(search({ breeds: ['angus'], ranges }).missingValueCount).toBe(0);
+    expect(runSearch({ breeds: ['angus'], ranges }).missingValueCount).toBe(0);
   });
 
   test('counts every breed whichever is selected', () => {
-    const result = search({ breeds: ['hereford'], ranges: [buildRange('CED', { min: 0 })] });
+    const result = runSearch({ breeds: ['hereford'], ranges: [buildRange('CED', { min: 0 })] });
 
     expect(result.breedCounts).toEqual({ angus: 2, hereford: 1 });
   });
@@ -100,7 +100,7 @@ describe('findMostRestrictiveCriterion', () => {
 });
 
 test('hasMixedBreeds is true only for more than one breed', () => {
-  expect([bulls, search({ breeds: ['angus'] }).bulls, []].map(hasMixedBreeds)).toEqual([
+  expect([bulls, runSearch({ breeds: ['angus'] }).bulls, []].map(hasMixedBreeds)).toEqual([
     true,
     false,
     false,

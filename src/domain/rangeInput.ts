@@ -70,15 +70,17 @@ function isReversed({ min, max }: Record<BoundName, number | null>): boolean {
 
 export function parseRangeInput(input: RangeInput, displayUnit: DisplayUnit): ParsedRangeInput {
   const { traitKey, maxPercentile } = input;
-  const reject = (error: RangeInputError): ParsedRangeInput => ({
+  const createErrorResult = (error: RangeInputError): ParsedRangeInput => ({
     range: { traitKey, min: null, max: null, maxPercentile },
     error,
   });
 
   const typedBounds = { min: parseDecimal(input.min.text), max: parseDecimal(input.max.text) };
   const invalidNames = BOUND_NAMES.filter((boundName) => Number.isNaN(typedBounds[boundName]));
-  if (invalidNames.length > 0) return reject({ reason: 'invalidNumber', boundNames: invalidNames });
-  if (isReversed(typedBounds)) return reject({ reason: 'minExceedsMax', boundNames: BOUND_NAMES });
+  if (invalidNames.length > 0)
+    return createErrorResult({ reason: 'invalidNumber', boundNames: invalidNames });
+  if (isReversed(typedBounds))
+    return createErrorResult({ reason: 'minExceedsMax', boundNames: BOUND_NAMES });
 
   const getCatalogBound = (boundName: BoundName): number | null => {
     const typedBound = typedBounds[boundName];
@@ -87,6 +89,7 @@ export function parseRangeInput(input: RangeInput, displayUnit: DisplayUnit): Pa
   };
   const bounds = { min: getCatalogBound('min'), max: getCatalogBound('max') };
   // With one decimal, no displayed value lies from 1.21 to 1.24.
-  if (isReversed(bounds)) return reject({ reason: 'tooNarrow', boundNames: BOUND_NAMES });
+  if (isReversed(bounds))
+    return createErrorResult({ reason: 'tooNarrow', boundNames: BOUND_NAMES });
   return { range: { traitKey, ...bounds, maxPercentile } };
 }

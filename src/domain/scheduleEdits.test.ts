@@ -28,7 +28,7 @@ const listViolationKinds = (schedule: Schedule) =>
   listTimingViolations(schedule).map((check) => check.kind);
 
 describe('edits', () => {
-  test('keeps an edited step in place when breedingAt changes', () => {
+  test('keeps the time of an edited step when breedingAt changes', () => {
     const editedPlan = editStep(plan, 1, { at: '2100-05-12T18:00' });
 
     const schedule = moveBreedingAt(editedPlan, '2100-05-15T10:00');
@@ -42,7 +42,7 @@ describe('edits', () => {
     expect(schedule.steps[1]).toMatchObject({ at: '2100-05-13T17:00', note: 'Pen 2' });
   });
 
-  test('marks done steps as edited and leaves them in place', () => {
+  test('marks done steps as edited and keeps their times', () => {
     const schedule = moveBreedingAt(plan, '2100-05-15T09:00', [plan.steps[0]!.id]);
 
     expect(schedule.steps[0]).toEqual({ ...plan.steps[0], isEdited: true });

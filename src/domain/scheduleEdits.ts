@@ -67,7 +67,7 @@ export function listMovablePastSteps(
 }
 
 /** Compares the time and the actions, and ignores the note. */
-function hasChangedWork(before: PlanStep, after: PlanStep): boolean {
+function hasChangedTimeOrActions(before: PlanStep, after: PlanStep): boolean {
   return (
     before.at !== after.at ||
     before.customAction !== after.customAction ||
@@ -86,7 +86,7 @@ export function saveStep(schedule: Schedule, input: PlanStep): Schedule {
   if (!storedStep) {
     return sortSteps({ ...schedule, steps: [...schedule.steps, { ...step, isEdited: true }] });
   }
-  const isEdited = storedStep.isEdited || hasChangedWork(storedStep, step);
+  const isEdited = storedStep.isEdited || hasChangedTimeOrActions(storedStep, step);
   return replaceStep(schedule, { ...step, isEdited });
 }
 
@@ -105,7 +105,10 @@ export function resetStepTime(schedule: Schedule, step: PlanStep): Schedule {
   const protocolVersion = getProtocolVersion(schedule, step);
   if (!protocolVersion) return schedule;
   const newStep = { ...step, at: protocolVersion.at };
-  return replaceStep(schedule, { ...newStep, isEdited: hasChangedWork(protocolVersion, newStep) });
+  return replaceStep(schedule, {
+    ...newStep,
+    isEdited: hasChangedTimeOrActions(protocolVersion, newStep),
+  });
 }
 
 export function removeStep(schedule: Schedule, step: PlanStep): Schedule {
@@ -143,7 +146,7 @@ export function toUserProtocol(
 export function copySchedule(source: Schedule, createId: () => string): Schedule {
   const steps = source.steps.map((step) => {
     const protocolVersion = getProtocolVersion(source, step);
-    const isEdited = !protocolVersion || hasChangedWork(protocolVersion, step);
+    const isEdited = !protocolVersion || hasChangedTimeOrActions(protocolVersion, step);
     return { ...step, id: createId(), isEdited };
   });
   return { protocol: source.protocol, breedingAt: source.breedingAt, steps };

@@ -1,10 +1,4 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Bull } from '@/contract/catalog';
 import {
@@ -14,9 +8,9 @@ import {
   updateFavoriteNote,
 } from '@/src/db/favorites';
 import { createFavorite, type Favorite } from '@/src/domain/favorites';
-import type { SqlExecutor } from '@/src/services/database';
 
 import { useDatabases } from './databases';
+import { useUserDataMutation } from './userDataMutation';
 
 const FAVORITES_KEY = ['favorites'];
 
@@ -40,33 +34,21 @@ export function useFavoriteBullIds(): ReadonlySet<string> {
   return new Set(useFavorites().data?.map((favorite) => favorite.bullId));
 }
 
-function useFavoriteMutation<Variables>(
-  write: (transaction: SqlExecutor, variables: Variables) => Promise<void>,
-): UseMutationResult<void, Error, Variables> {
-  const { userDatabase } = useDatabases();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (variables) =>
-      userDatabase.runTransaction((transaction) => write(transaction, variables)),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: FAVORITES_KEY }),
-  });
-}
-
 export function useAddFavorite(): UseMutationResult<void, Error, Bull> {
-  return useFavoriteMutation((transaction, bull) =>
+  return useUserDataMutation(FAVORITES_KEY, (transaction, bull) =>
     insertFavorite(transaction, createFavorite(bull, new Date())),
   );
 }
 
 /** The mutation takes a `bullId`. */
 export function useDeleteFavorite(): UseMutationResult<void, Error, string> {
-  return useFavoriteMutation(deleteFavorite);
+  return useUserDataMutation(FAVORITES_KEY, deleteFavorite);
 }
 
 type NoteChange = Pick<Favorite, 'bullId' | 'note'>;
 
 export function useSaveFavoriteNote(): UseMutationResult<void, Error, NoteChange> {
-  return useFavoriteMutation((transaction, { bullId, note }) =>
+  return useUserDataMutation(FAVORITES_KEY, (transaction, { bullId, note }) =>
     updateFavoriteNote(transaction, bullId, note),
   );
 }

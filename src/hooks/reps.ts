@@ -1,9 +1,4 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 
 import type { Rep } from '@/contract/reps';
 import { fetchReps } from '@/src/api/reps';
@@ -13,6 +8,7 @@ import type { LocationResult } from '@/src/services/location';
 
 import { type CachedResource, useCachedResource, useCachedResponse } from './cachedResource';
 import { useDatabases } from './databases';
+import { useUserDataMutation } from './userDataMutation';
 
 const REPS_KEY = ['reps'];
 const REPS_REFRESH_KEY = ['repsRefresh'];
@@ -45,12 +41,7 @@ export function useChosenRep(): Rep | undefined {
 }
 
 export function useChooseRep(): UseMutationResult<void, Error, string | null> {
-  const { userDatabase } = useDatabases();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (repId) => chosenRepIdEntry.write(userDatabase, repId),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: CHOSEN_REP_ID_KEY }),
-  });
+  return useUserDataMutation(CHOSEN_REP_ID_KEY, chosenRepIdEntry.write);
 }
 
 /** The coordinates stay in this mutation's state: they are neither stored nor sent. */

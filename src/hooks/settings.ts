@@ -10,6 +10,7 @@ import { hasSkippedFirstRunEntry, readChosenSettings, writeSettings } from '@/sr
 import { getDefaultSettings, type Settings } from '@/src/domain/settings';
 
 import { useDatabases } from './databases';
+import { useUserDataMutation } from './userDataMutation';
 
 const SETTINGS_KEY = ['settings'];
 const HAS_SKIPPED_FIRST_RUN_KEY = ['hasSkippedFirstRun'];
@@ -28,13 +29,7 @@ export function useSettings(): Settings {
 }
 
 export function useUpdateSettings(): UseMutationResult<void, Error, Partial<Settings>> {
-  const { userDatabase } = useDatabases();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (changes) =>
-      userDatabase.runTransaction((transaction) => writeSettings(transaction, changes)),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: SETTINGS_KEY }),
-  });
+  return useUserDataMutation(SETTINGS_KEY, writeSettings);
 }
 
 export function useHasSkippedFirstRun(): boolean {

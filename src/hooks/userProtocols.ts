@@ -1,15 +1,10 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { deleteUserProtocol, readUserProtocols, upsertUserProtocol } from '@/src/db/userProtocols';
 import { type Protocol, protocolSchema } from '@/src/domain/protocol';
 
 import { useDatabases } from './databases';
+import { useUserDataMutation } from './userDataMutation';
 
 const USER_PROTOCOLS_KEY = ['userProtocols'];
 
@@ -19,23 +14,11 @@ export function useUserProtocols(): UseQueryResult<Protocol[]> {
 }
 
 export function useSaveUserProtocol(): UseMutationResult<void, Error, Protocol> {
-  const { userDatabase } = useDatabases();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (protocol) =>
-      userDatabase.runTransaction((transaction) =>
-        upsertUserProtocol(transaction, protocolSchema.parse(protocol)),
-      ),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: USER_PROTOCOLS_KEY }),
-  });
+  return useUserDataMutation(USER_PROTOCOLS_KEY, (transaction, protocol) =>
+    upsertUserProtocol(transaction, protocolSchema.parse(protocol)),
+  );
 }
 
 export function useDeleteUserProtocol(): UseMutationResult<void, Error, string> {
-  const { userDatabase } = useDatabases();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (protocolId) =>
-      userDatabase.runTransaction((transaction) => deleteUserProtocol(transaction, protocolId)),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: USER_PROTOCOLS_KEY }),
-  });
+  return useUserDataMutation(USER_PROTOCOLS_KEY, deleteUserProtocol);
 }

@@ -33,7 +33,7 @@ test('a restored phone saves the same backup, and undoes the restore after a res
   await expect(page.getByText(t('tanks.empty.title'))).toBeVisible();
 });
 
-test('a breeding recorded in a plan travels in the tank’s file', async ({ page, t }) => {
+test('a breeding recorded in a plan is exported in the tank’s file', async ({ page, t }) => {
   const getButton = (name: string | RegExp) => page.getByRole('button', { name });
   await page.getByRole('tab', { name: 'Planner' }).click();
   await getButton(/^Spring cows/).click();

@@ -1,6 +1,6 @@
 import type { Rep } from '@/contract/reps';
 
-/** Has only the specification's fields, so no `stateCodes`. */
+/** Has only the required fields, so no `stateCodes`. */
 export function buildRep(overrides: Partial<Rep> = {}): Rep {
   return {
     id: 'r12',

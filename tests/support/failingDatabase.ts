@@ -11,7 +11,7 @@ export function interceptStatements(
     ...service,
     async open(name) {
       const connection = await service.open(name);
-      const intercept =
+      const wrapMethod =
         (method: 'execute' | 'run' | 'getRows') =>
         async (sql: string, ...parameters: unknown[]) => {
           beforeStatement(sql);
@@ -19,9 +19,9 @@ export function interceptStatements(
         };
       return {
         ...connection,
-        execute: intercept('execute'),
-        run: intercept('run'),
-        getRows: intercept('getRows'),
+        execute: wrapMethod('execute'),
+        run: wrapMethod('run'),
+        getRows: wrapMethod('getRows'),
       } as SqlConnection;
     },
   };

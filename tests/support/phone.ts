@@ -41,9 +41,9 @@ export function sortUserData(data: UserData) {
 
 /** Drives one `user.db` through the same file text and transactions as the screens. */
 export function createPhone(database: Database) {
-  const preview = (source: ImportSource) =>
+  const previewSource = (source: ImportSource) =>
     database.runTransaction((transaction) => previewImport(transaction, source));
-  const apply = (source: ImportSource, counts: CountsByLineId) =>
+  const applySource = (source: ImportSource, counts: CountsByLineId) =>
     database.runTransaction((transaction) =>
       applyImport(transaction, source, counts, advanceClock()),
     );
@@ -56,11 +56,11 @@ export function createPhone(database: Database) {
     readLine: async (lineId: string) => (await readData()).lines.find(({ id }) => id === lineId)!,
     exportFile: async (scope = ALL_DATA) =>
       serializeBackupFile(await createBackupFile(database, scope, advanceClock())),
-    previewFile: async (text: string) => preview({ file: await parseBackupFile(text) }),
+    previewFile: async (text: string) => previewSource({ file: await parseBackupFile(text) }),
     importFile: async (text: string, counts: CountsByLineId = {}) =>
-      apply({ file: await parseBackupFile(text) }, counts),
-    previewUndo: async () => preview(await getUndoSource()),
-    undoImport: async (counts: CountsByLineId = {}) => apply(await getUndoSource(), counts),
+      applySource({ file: await parseBackupFile(text) }, counts),
+    previewUndo: async () => previewSource(await getUndoSource()),
+    undoImport: async (counts: CountsByLineId = {}) => applySource(await getUndoSource(), counts),
     /** Resolves to the `changeId`. */
     async commitOperation(operation: InventoryOperation, overrides: Partial<Change> = {}) {
       const change = buildChange({ occurredAt: advanceClock(), ...overrides });

@@ -6,7 +6,7 @@ import type { PlanText } from '@/src/i18n/planText';
 
 import { describeBatch, describeLocation } from '../../tanks/descriptions';
 
-/** One row of a preview. The same `key` before and after means the same thing. */
+/** One row of a preview. `key` identifies the item in both the local and the target data. */
 export interface PreviewItem {
   key: string;
   title: string;

@@ -97,7 +97,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: CORNER_RADIUS.hero,
     backgroundColor: palette.surface,
   },
-  // The height of a result with its tiles, so the fields stay in place while a number is typed.
+  // The height of a result with its tiles, so the fields do not move while a number is typed.
   emptyCard: { minHeight: 267 },
   badge: {
     alignSelf: 'flex-start',

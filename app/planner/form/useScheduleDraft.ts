@@ -53,7 +53,7 @@ export function useScheduleDraft(origin: PlanFormOrigin): ScheduleDraft {
   const [schedule, setSchedule] = useState(initialSchedule);
   const [hasDate, setHasDate] = useState(savedPlan !== null || breedingDate !== undefined);
 
-  function hasStepsToLose(): boolean {
+  function hasUserStepData(): boolean {
     if (savedPlan && countPastSteps(savedPlan, new Date()) > 0) return true;
     if (!schedule) return false;
     return differsFromProtocol(schedule) || schedule.steps.some((step) => step.note !== '');
@@ -61,7 +61,7 @@ export function useScheduleDraft(origin: PlanFormOrigin): ScheduleDraft {
 
   async function chooseProtocol(protocol: Protocol): Promise<void> {
     if (protocol.id === schedule?.protocol.id) return;
-    if (hasStepsToLose() && !(await confirmReplaceSteps(t))) return;
+    if (hasUserStepData() && !(await confirmReplaceSteps(t))) return;
     const date = parseLocalTime(
       schedule?.breedingAt ?? breedingDate ?? toLocalDateTime(new Date()),
     );

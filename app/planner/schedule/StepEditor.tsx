@@ -34,7 +34,7 @@ export function StepEditor(props: StepEditorProps): ReactElement {
   const [orderError, setOrderError] = useState<string>();
 
   async function applySchedule(newSchedule: Schedule): Promise<void> {
-    // An unsaved schedule that is already out of order may need several edits to be put right.
+    // An unsaved schedule that is already out of order may need several edits to become valid.
     const violation = findOrderViolation(schedule) ? undefined : findOrderViolation(newSchedule);
     setOrderError(violation && text.describeOrderViolation(violation));
     if (!violation && (await onChange(newSchedule))) onClose();

@@ -13,7 +13,7 @@ import { type ScreenProps, useAppNavigation } from '../../navigation/types';
 import { describeTank } from '../descriptions';
 import { TankLoader } from '../TankLoader';
 
-/** Below this width, in units of the text size, the tank's name needs the label's room. */
+/** Below this `width / fontScale`, the button omits its label so that the title fits. */
 const MIN_WIDTH_WITH_ADD_LABEL = 360;
 
 export function TankDetailScreen({ route }: ScreenProps<'TankDetail'>): ReactElement {

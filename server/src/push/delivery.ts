@@ -19,7 +19,7 @@ export interface DeliveryDependencies {
   logger: FastifyBaseLogger;
 }
 
-/** Sends one batch and deletes its dead tokens. Resolves to the ids of the devices to retry. */
+/** Sends one batch and deletes its permanently invalid tokens. Resolves to the ids of the devices to retry. */
 export async function deliverBatch(
   { database, sender, logger }: DeliveryDependencies,
   { message, deviceIds }: PushBatch,

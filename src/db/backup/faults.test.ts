@@ -13,7 +13,7 @@ import { openDatabases } from '../openDatabases';
 
 type Action = (phone: Phone) => Promise<void>;
 
-/** Includes the stored undo, which must stay in step with the data. */
+/** Includes the stored undo, which must stay consistent with the data. */
 async function readState({ database, readData }: Phone) {
   return [await readData(), await database.getRows('SELECT * FROM key_values ORDER BY key')];
 }

@@ -40,10 +40,11 @@ function assertWithinScope(data: UserData, scope: DataScope): void {
   if (owners.length !== 1 || owners[0]?.id !== scope.id) {
     throw new Error(`data must hold exactly one ${scope.kind}, with id ${scope.id}`);
   }
-  const strayCollection = COLLECTIONS.find(
+  const outOfScopeCollection = COLLECTIONS.find(
     (name) => data[name].length > 0 && !SCOPE_COLLECTIONS[scope.kind].includes(name),
   );
-  if (strayCollection) throw new Error(`${strayCollection} is outside scope ${scope.kind}`);
+  if (outOfScopeCollection)
+    throw new Error(`${outOfScopeCollection} is outside scope ${scope.kind}`);
 }
 
 function assertConsistentLines({ tanks, lines, history }: UserData): void {

@@ -47,20 +47,6 @@ export function buildNewsDraft(overrides = {}) {
   };
 }
 
-export function buildRep(overrides = {}) {
-  return {
-    id: 'r12',
-    name: 'J. Ortiz',
-    territory: 'TX South',
-    phone: '+15125550100',
-    email: 'jortiz@example.com',
-    lat: 29.42,
-    lng: -98.49,
-    postalCodes: ['78201'],
-    ...overrides,
-  };
-}
-
 export function buildRegistration(overrides = {}) {
   return { token: 'fcm:token', lang: 'en', notifyNews: true, notifyData: true, ...overrides };
 }

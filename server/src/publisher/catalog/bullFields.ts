@@ -9,7 +9,7 @@ import type { CatalogDraft } from '../../admin/schemas';
 import { isScientificNotation, parseNumber, removeNumberFormat } from '../input/numbers';
 import { createCellProblem, createRowProblem, getCell, type TableRow } from '../input/tables';
 import { collapseWhitespace, isBlank, normalizeLabel } from '../input/text';
-import { isWebAddress } from '../media/urls';
+import { isHttpsUrl } from '../media/urls';
 
 export type DraftBull = CatalogDraft['bulls'][number];
 export type BullFields = Omit<DraftBull, 'id'>;
@@ -86,13 +86,13 @@ export function readBullFields(
         const addUrlError = (message: string): void => {
           report.errors.push(createCellProblem(table, row, index, `"${url}" ${message}`));
         };
-        if (!isWebAddress(url)) {
+        if (!isHttpsUrl(url)) {
           addUrlError('is not an https:// address. For files on this computer, use --media.');
         } else if (VIDEO_PAGE_PATTERN.test(url)) {
           addUrlError('is a web page, which the app cannot play. Link to an MP4 file.');
         }
       }
-      return urls.filter(isWebAddress).map((url) => new URL(url).href);
+      return urls.filter(isHttpsUrl).map((url) => new URL(url).href);
     });
   }
 

@@ -2,13 +2,13 @@ import type { Command } from 'commander';
 
 import type { AdminClient } from '../../admin/client';
 import { getPictureFile } from '../media/files';
-import { isWebAddress } from '../media/urls';
+import { isHttpsUrl } from '../media/urls';
 import { readNews } from '../news';
 import { InputError } from '../report';
 import { type CommandContext, describePush, formatInstant, readValidInput } from './context';
 
 async function resolveImageUrl(client: AdminClient, image: string): Promise<string> {
-  if (isWebAddress(image)) return new URL(image).href;
+  if (isHttpsUrl(image)) return new URL(image).href;
   if (image.includes('://')) throw new InputError(`--image ${image} is not an https:// address.`);
   const file = getPictureFile(image, 'full');
   return client.uploadMedia(await file.loadContent(), file.extension);

@@ -28,7 +28,7 @@ export interface TableOptions {
 
 const MAX_TITLE_ROW_COUNT = 30;
 const MIN_KNOWN_HEADER_COUNT = 2;
-/** Room above `maxRowCount` for titles, repeated headers and footnotes. */
+/** Rows allowed above `maxRowCount` for titles, repeated headers and footnotes. */
 const MAX_NON_DATA_ROW_COUNT = 1000;
 
 export function getColumnLetter(columnIndex: number): string {

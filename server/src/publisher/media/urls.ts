@@ -1,4 +1,4 @@
 /** Only HTTPS, because iOS and Android refuse to load media over plain HTTP. */
-export function isWebAddress(text: string): boolean {
+export function isHttpsUrl(text: string): boolean {
   return /^https:\/\//i.test(text) && URL.canParse(text);
 }
