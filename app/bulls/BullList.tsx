@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList, useScrollResetRef } from '@/components/AppList';
 import { AppText } from '@/components/AppText';
 import { BullRow } from '@/components/BullRow';
 import { Icon } from '@/components/Icon';
@@ -15,9 +15,6 @@ import { useComparisonStore } from '@/src/stores/comparison';
 
 import { ComparisonTray } from './compare/ComparisonTray';
 import { useAppNavigation } from '../navigation/types';
-
-// By default FlashList keeps the first visible row in view when the data is reordered.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 interface BullListProps {
   bulls: CatalogBull[];
@@ -34,13 +31,10 @@ interface BullListProps {
 export function BullList(props: BullListProps): ReactElement {
   const { bulls, traitDef, hasTraitLabel, scrollResetKey, emptyState, footer } = props;
   const navigation = useAppNavigation();
-  const listRef = useRef<FlashListRef<CatalogBull>>(null);
   const { isSelecting, bullIds: comparedIds } = useComparisonStore();
   const toggleComparedBull = useToggleComparedBull();
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
+  const listRef = useScrollResetRef<CatalogBull>(scrollResetKey);
 
   const openBull = useCallback(
     (bull: CatalogBull) => navigation.navigate('BullDetail', { bullId: bull.id }),
@@ -49,7 +43,7 @@ export function BullList(props: BullListProps): ReactElement {
 
   return (
     <>
-      <FlashList
+      <AppList
         ref={listRef}
         data={bulls}
         keyExtractor={(bull) => bull.id}
@@ -67,7 +61,6 @@ export function BullList(props: BullListProps): ReactElement {
         }
         ListEmptyComponent={emptyState}
         ListFooterComponent={footer}
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />

@@ -1,6 +1,6 @@
 import type { Plan } from './plan';
 
-/** What this phone has written to its calendar for one plan. It never travels in a backup. */
+/** What this phone has written to its calendar for one plan. Backups exclude it. */
 export interface CalendarExport {
   planId: string;
   eventIds: string[];

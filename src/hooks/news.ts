@@ -1,9 +1,4 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { type UseMutationResult, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { NewsItem } from '@/contract/news';
@@ -15,6 +10,7 @@ import { useServices } from '@/src/services';
 import { type CachedResource, useCachedResource, useCachedResponse } from './cachedResource';
 import { useDatabases } from './databases';
 import { useSettings } from './settings';
+import { useUserDataMutation } from './userDataMutation';
 
 const NEWS_KEY = ['news'];
 export const NEWS_REFRESH_KEY = ['newsRefresh'];
@@ -53,11 +49,5 @@ export function useUnreadNewsIds(items: NewsItem[] = []): string[] {
 }
 
 export function useMarkNewsRead(): UseMutationResult<void, Error, string[]> {
-  const { userDatabase } = useDatabases();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (newsIds) =>
-      userDatabase.runTransaction((transaction) => addReadNewsIds(transaction, newsIds)),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: READ_NEWS_IDS_KEY }),
-  });
+  return useUserDataMutation(READ_NEWS_IDS_KEY, addReadNewsIds);
 }

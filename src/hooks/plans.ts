@@ -10,6 +10,7 @@ import { deletePlan, readPlan, readPlans, upsertPlan } from '@/src/db/plans';
 import { type Plan, revisePlan } from '@/src/domain/plan';
 
 import { useDatabases } from './databases';
+import { useUserDataMutation } from './userDataMutation';
 
 export const PLANS_KEY = ['plans'];
 
@@ -34,15 +35,9 @@ export type PlanChanges = Pick<Plan, 'id'> & Partial<Omit<Plan, 'updatedAt'>>;
 
 /** Applies the changes to the stored plan, so a field changed elsewhere meanwhile is kept. */
 export function useSavePlan(): UseMutationResult<void, Error, PlanChanges> {
-  const { userDatabase } = useDatabases();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (changes) =>
-      userDatabase.runTransaction(async (transaction) => {
-        const storedPlan = await readPlan(transaction, changes.id);
-        await upsertPlan(transaction, revisePlan(storedPlan, changes, new Date().toISOString()));
-      }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: PLANS_KEY }),
+  return useUserDataMutation(PLANS_KEY, async (transaction, changes) => {
+    const storedPlan = await readPlan(transaction, changes.id);
+    await upsertPlan(transaction, revisePlan(storedPlan, changes, new Date().toISOString()));
   });
 }
 

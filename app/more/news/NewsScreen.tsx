@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 
+import { AppList } from '@/components/AppList';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { PillButton } from '@/components/PillButton';
@@ -65,7 +65,7 @@ export function NewsScreen(): ReactElement {
       isScrollable={false}
     >
       <OfflineNotice resource={news} style={styles.notice} />
-      <FlashList
+      <AppList
         testID="news-list"
         data={news.body}
         keyExtractor={(item) => item.id}
@@ -76,7 +76,6 @@ export function NewsScreen(): ReactElement {
             onPress={() => navigation.navigate('NewsDetail', { newsId: item.id })}
           />
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={
           <RefreshControl
             refreshing={isPulled}

@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { AppList, useScrollResetRef } from '@/components/AppList';
 import { NoticeBar } from '@/components/NoticeBar';
 import { Section } from '@/components/Section';
 import { SPACE } from '@/constants/theme';
@@ -29,19 +29,16 @@ interface RepResultsProps {
 export function RepResults(props: RepResultsProps): ReactElement {
   const { reps, query, userCoordinates, notices, onRepPress } = props;
   const { t } = useTranslation();
-  const listRef = useRef<FlashListRef<RepResult>>(null);
   const chosenRepId = useChosenRep()?.id;
   // The map would push the results under the keyboard.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { kind, results } = searchReps(reps, query, userCoordinates, chosenRepId);
   const mappedResults = kind === 'nearest' ? results.slice(0, NEAREST_PIN_COUNT) : results;
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, userCoordinates]);
+  const listRef = useScrollResetRef<RepResult>(JSON.stringify([query, userCoordinates]));
 
   return (
-    <FlashList
+    <AppList
       ref={listRef}
       data={results}
       keyExtractor={({ rep }) => rep.id}
@@ -67,7 +64,6 @@ export function RepResults(props: RepResultsProps): ReactElement {
           <Section title={t(`reps.headings.${kind}`)} detail={String(results.length)} />
         </View>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
     />

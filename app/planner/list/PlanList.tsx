@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AppList } from '@/components/AppList';
 import { Section } from '@/components/Section';
 import { SPACE } from '@/constants/theme';
 import type { Plan } from '@/src/domain/plan';
@@ -11,8 +11,6 @@ import { useCurrentTime } from '@/src/hooks/currentTime';
 
 import { NextStepCard } from './NextStepCard';
 import { PlanRow } from './PlanRow';
-
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 type SectionName = 'upcoming' | 'completed';
 type ListEntry = SectionName | Plan;
@@ -26,7 +24,7 @@ export function PlanList({ plans }: { plans: Plan[] }): ReactElement {
     sections[name].length > 0 ? [name, ...sections[name]] : [];
 
   return (
-    <FlashList
+    <AppList
       data={[...listSectionEntries('upcoming'), ...listSectionEntries('completed')]}
       keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
       getItemType={(entry) => typeof entry}
@@ -38,7 +36,6 @@ export function PlanList({ plans }: { plans: Plan[] }): ReactElement {
         )
       }
       ListHeaderComponent={nextStep && <NextStepCard {...nextStep} now={now} />}
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '@/components/AppList';
 import { AppText } from '@/components/AppText';
 import { PillButton } from '@/components/PillButton';
 import { SPACE } from '@/constants/theme';
@@ -19,8 +20,6 @@ import { type LineSheetRequest, LineSheets } from '../changes/LineSheets';
 import { LineRow } from '../LineRow';
 
 type Row = Canister | InventoryLine;
-
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 function isCanister(row: Row): row is Canister {
   return 'lines' in row;
@@ -53,7 +52,7 @@ export function CanisterList(props: CanisterListProps): ReactElement {
 
   return (
     <>
-      <FlashList
+      <AppList
         ref={listRef}
         data={rows}
         keyExtractor={(row) => (isCanister(row) ? String(row.canister) : row.id)}
@@ -65,7 +64,6 @@ export function CanisterList(props: CanisterListProps): ReactElement {
             <LineRow line={row} onOpenSheet={setSheetRequest} />
           )
         }
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
         onLoad={() => scrollToCanister(selectedCanister, false)}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { AppList, useScrollResetRef } from '@/components/AppList';
 import { EmptyState } from '@/components/EmptyState';
 import { PillButton } from '@/components/PillButton';
 import { SearchField } from '@/components/SearchField';
@@ -24,8 +24,6 @@ type Row = { key: string } & (
   | { type: 'bull'; stock: BullStock; isExpanded: boolean }
   | { type: 'line'; tankName: string; line: InventoryLine }
 );
-
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 function buildBullRows(stock: BullStock, isExpanded: boolean): Row[] {
   const lineRows = (isExpanded ? stock.holdings : []).map((holding): Row => ({
@@ -55,7 +53,6 @@ function buildOverviewRows(
 export function TankList({ tanks }: { tanks: TankSummary[] }): ReactElement {
   const { t } = useTranslation();
   const { data: catalog } = useCatalog();
-  const listRef = useRef<FlashListRef<Row>>(null);
   const [query, setQuery] = useState('');
   const [expandedKey, setExpandedKey] = useState<string | null>(null);
   const [sheetRequest, setSheetRequest] = useState<LineSheetRequest | null>(null);
@@ -70,9 +67,7 @@ export function TankList({ tanks }: { tanks: TankSummary[] }): ReactElement {
     ? searchStocks(query).flatMap((stock) => buildBullRows(stock, true))
     : buildOverviewRows(tanks, stocks, expandedKey);
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+  const listRef = useScrollResetRef<Row>(query);
 
   const openSheet = (request: LineSheetRequest): void => {
     Keyboard.dismiss();
@@ -114,13 +109,12 @@ export function TankList({ tanks }: { tanks: TankSummary[] }): ReactElement {
         onChangeText={setQuery}
         style={styles.search}
       />
-      <FlashList
+      <AppList
         ref={listRef}
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={renderRow}
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={

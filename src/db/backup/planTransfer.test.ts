@@ -97,7 +97,7 @@ test('an undo brings back the replaced sires', async () => {
 });
 
 describe('a recorded breeding', () => {
-  test('travels with its plan', async () => {
+  test('is exported with its plan', async () => {
     const { owner, technician, fallPlanId } = await sharePlan();
 
     await technician.importFile(await owner.exportFile({ kind: 'plan', id: fallPlanId }));
@@ -130,7 +130,7 @@ describe('a recorded breeding', () => {
     expect(await readBreedings(technician.database, fallPlanId)).toHaveLength(1);
   });
 
-  test('does not travel once it is undone in the tank’s history', async () => {
+  test('is not exported once it is undone in the tank’s history', async () => {
     const { owner, technician, fallPlanId } = await sharePlan();
     await owner.undoOperation((await readBreedings(owner.database, fallPlanId))[0]!.id);
 

@@ -15,7 +15,7 @@ import { readPlan, upsertPlan } from '../plans';
 import { deleteTank } from '../tanks/tanks';
 
 const DEVICE_ONLY_TABLES = ['key_values', 'plan_calendar_exports'];
-/** Their rows travel inside the records of another table. */
+/** Their rows are exported inside the records of another table. */
 const NESTED_TABLES = ['plan_steps'];
 
 async function openFilledPhone(directory?: string) {

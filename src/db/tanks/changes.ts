@@ -79,7 +79,7 @@ export async function recountStraws(
   await recordEntry(transaction, change, line, { kind: 'recount', delta: count - line.straws });
 }
 
-/** Leaves the source line in place, even with 0 straws. */
+/** Keeps the source line, even with 0 straws. */
 export async function moveStraws(
   transaction: SqlExecutor,
   change: Change,
@@ -93,14 +93,16 @@ export async function moveStraws(
       `target equals the location of lineId ${lineId}`,
     );
   }
-  const describeOtherEnd = async (location: StrawLocation): Promise<Partial<EntryDetails>> => ({
+  const getCounterpartDetails = async (
+    location: StrawLocation,
+  ): Promise<Partial<EntryDetails>> => ({
     otherTankName:
       line.tankId === target.tankId ? null : (await getTank(transaction, location.tankId)).name,
     otherCanister: location.canister,
     otherCane: location.cane,
   });
   await recordEntry(transaction, change, line, {
-    ...(await describeOtherEnd(target)),
+    ...(await getCounterpartDetails(target)),
     kind: 'moveOut',
     delta: -count,
   });
@@ -108,7 +110,7 @@ export async function moveStraws(
     transaction,
     change,
     { ...line, ...target },
-    { ...(await describeOtherEnd(line)), kind: 'moveIn', delta: count },
+    { ...(await getCounterpartDetails(line)), kind: 'moveIn', delta: count },
   );
 }
 

@@ -32,7 +32,7 @@ export function diffUserData(before: UserData, after: UserData): UserDataDiff {
     changedTo: createData(),
   };
   for (const name of COLLECTIONS) {
-    const append = (part: keyof UserDataDiff, record: UserRecord): number =>
+    const appendRecord = (part: keyof UserDataDiff, record: UserRecord): number =>
       (diff[part][name] as UserRecord[]).push(record);
     const unmatchedRecords = indexByKey<UserRecord>(before[name]);
     for (const record of after[name]) {
@@ -40,13 +40,13 @@ export function diffUserData(before: UserData, after: UserData): UserDataDiff {
       const earlierRecord = unmatchedRecords.get(key);
       unmatchedRecords.delete(key);
       if (!earlierRecord) {
-        append('added', record);
+        appendRecord('added', record);
       } else if (!hasSameFields(earlierRecord, record)) {
-        append('changedFrom', earlierRecord);
-        append('changedTo', record);
+        appendRecord('changedFrom', earlierRecord);
+        appendRecord('changedTo', record);
       }
     }
-    for (const record of unmatchedRecords.values()) append('removed', record);
+    for (const record of unmatchedRecords.values()) appendRecord('removed', record);
   }
   return diff;
 }
