@@ -10,7 +10,8 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 import { Section } from '@/components/Section';
 import { isOversizedError } from '@/src/domain/backup/file';
 import type { ImportRecord } from '@/src/domain/backup/undo';
-import { useLastImport, useSaveBackup } from '@/src/hooks/backup';
+import { useSaveBackup } from '@/src/hooks/backupExport';
+import { useLastImport } from '@/src/hooks/backupImport';
 import { useFormatter } from '@/src/hooks/formatter';
 
 import { LastBackupCard } from './LastBackupCard';

@@ -8,7 +8,7 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 import { parseRecounts } from '@/src/domain/backup/counts';
 import { type ImportPreview, listOtherTankNames } from '@/src/domain/backup/preview';
 import type { ImportRecord } from '@/src/domain/backup/undo';
-import { useApplyImport, useLastImport } from '@/src/hooks/backup';
+import { useApplyImport, useLastImport } from '@/src/hooks/backupImport';
 import { useDiscardGuard } from '@/src/hooks/discardGuard';
 import { showErrorNotice, showNotice } from '@/src/hooks/notices';
 import { usePlanText } from '@/src/hooks/planText';

@@ -7,7 +7,7 @@ import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { isEmptyDiff } from '@/src/domain/backup/diff';
 import { BackupFileError } from '@/src/domain/backup/file';
-import { useImportPreview } from '@/src/hooks/backup';
+import { useImportPreview } from '@/src/hooks/backupImport';
 
 import { ImportReview } from './ImportReview';
 import { useOpenImport } from './useOpenImport';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CORNER_RADIUS, SPACE } from '@/constants/theme';
-import { useLastBackupAt } from '@/src/hooks/backup';
+import { useLastBackupAt } from '@/src/hooks/backupExport';
 import { useCurrentTime } from '@/src/hooks/currentTime';
 import { useFormatter } from '@/src/hooks/formatter';
 import { createThemedStyles } from '@/src/hooks/theme';

@@ -1,4 +1,4 @@
-import type { ImportRequest } from '@/src/hooks/backup';
+import type { ImportRequest } from '@/src/hooks/backupImport';
 
 import { BackupScreen } from './BackupScreen';
 import { ImportScreen } from './ImportScreen';

@@ -1,4 +1,4 @@
-import { usePickFile } from '@/src/hooks/backup';
+import { usePickFile } from '@/src/hooks/backupImport';
 
 import { useAppNavigation } from '../../navigation/types';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BorderedGroup } from '@/components/BorderedGroup';
 import { ListItem } from '@/components/ListItem';
 import { Section } from '@/components/Section';
-import { useLastBackupAt } from '@/src/hooks/backup';
+import { useLastBackupAt } from '@/src/hooks/backupExport';
 import { useFormatter } from '@/src/hooks/formatter';
 
 import { useAppNavigation } from '../../navigation/types';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import type { Plan } from '@/src/domain/plan';
-import { useSendPlan } from '@/src/hooks/backup';
+import { useSendPlan } from '@/src/hooks/backupExport';
 import { usePlanText } from '@/src/hooks/planText';
 import { useShareText, useShareTextFile } from '@/src/hooks/sharing';
 import { buildIcsFile } from '@/src/i18n/planEvents';

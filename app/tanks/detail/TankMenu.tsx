@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { MenuButton } from '@/components/MenuButton';
 import { sumStraws, type TankSummary } from '@/src/domain/tanks/inventory';
-import { useSendTank } from '@/src/hooks/backup';
+import { useSendTank } from '@/src/hooks/backupExport';
 import { useDeleteTank } from '@/src/hooks/tankChanges';
 import { requestConfirmation } from '@/src/stores/confirmation';
 

@@ -7,40 +7,23 @@ import {
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import {
-  applyImport,
-  createBackupFile,
-  lastBackupAtEntry,
-  lastImportEntry,
-  previewImport,
-} from '@/src/db/backup/imports';
-import type { CountsByLineId } from '@/src/domain/backup/counts';
+import { createBackupFile, lastBackupAtEntry } from '@/src/db/backup/imports';
 import {
   assertFileSize,
-  type BackupFile,
-  BackupFileError,
   isOversizedError,
   parseBackupFile,
   serializeBackupFile,
 } from '@/src/domain/backup/file';
-import type { ImportPreview, ImportSource } from '@/src/domain/backup/preview';
-import type { ImportRecord } from '@/src/domain/backup/undo';
 import type { DataScope } from '@/src/domain/backup/userData';
 import { toFileName } from '@/src/domain/fileName';
 import { toLocalDate } from '@/src/domain/localTime';
 import { useServices } from '@/src/services';
-import type { FileService, StoredFile } from '@/src/services/files';
 import { requestConfirmation } from '@/src/stores/confirmation';
 
 import { useDatabases } from './databases';
 import { showErrorNotice } from './notices';
 
 const LAST_BACKUP_KEY = ['lastBackupAt'];
-const LAST_IMPORT_KEY = ['lastImport'];
-const PREVIEW_KEY = ['importPreview'];
-
-/** A picked file to import, or the latest import to undo or redo. */
-export type ImportRequest = { pickedFile: StoredFile } | { record: ImportRecord };
 
 interface NamedItem {
   id: string;
@@ -53,11 +36,6 @@ export function useLastBackupAt(): UseQueryResult<string | null> {
     queryKey: LAST_BACKUP_KEY,
     queryFn: () => lastBackupAtEntry.read(userDatabase),
   });
-}
-
-export function useLastImport(): UseQueryResult<ImportRecord | null> {
-  const { userDatabase } = useDatabases();
-  return useQuery({ queryKey: LAST_IMPORT_KEY, queryFn: () => lastImportEntry.read(userDatabase) });
 }
 
 /** Returns a function that shares the data in `scope` and resolves to the file's `createdAt`. */
@@ -119,56 +97,4 @@ export function useSendPlan(): UseMutationResult<unknown, Error, NamedItem> {
 
 export function useSendTank(): UseMutationResult<unknown, Error, NamedItem> {
   return useSendItem('tank');
-}
-
-/** Resolves to null when the user cancels. */
-export function usePickFile(): UseMutationResult<StoredFile | null, Error, void> {
-  const { files } = useServices();
-  return useMutation({ mutationFn: () => files.pickFile() });
-}
-
-async function readBackupFile(files: FileService, pickedFile: StoredFile): Promise<BackupFile> {
-  assertFileSize(pickedFile.byteCount);
-  const text = await files.readText(pickedFile.uri).catch((error: unknown) => {
-    throw new BackupFileError('unreadable', String(error));
-  });
-  return parseBackupFile(text);
-}
-
-/** Fails with a `BackupFileError` when the file is at fault. */
-export function useImportPreview(request: ImportRequest): UseQueryResult<ImportPreview> {
-  const { userDatabase } = useDatabases();
-  const { files } = useServices();
-  return useQuery({
-    queryKey: [...PREVIEW_KEY, request],
-    queryFn: async () => {
-      const source =
-        'record' in request ? request : { file: await readBackupFile(files, request.pickedFile) };
-      return userDatabase.runTransaction((transaction) => previewImport(transaction, source));
-    },
-    // A preview can hold many megabytes: it is read once and dropped with its screen.
-    staleTime: 'static',
-    gcTime: 0,
-    structuralSharing: false,
-    refetchOnWindowFocus: false,
-  });
-}
-
-/** Resolves to the record that undoes the change. */
-export function useApplyImport(): UseMutationResult<
-  ImportRecord | null,
-  Error,
-  { source: ImportSource; counts: CountsByLineId }
-> {
-  const { userDatabase } = useDatabases();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: ({ source, counts }) =>
-      userDatabase.runTransaction(async (transaction) => {
-        await applyImport(transaction, source, counts, new Date().toISOString());
-        return lastImportEntry.read(transaction);
-      }),
-    // Reminders and calendar clean-up follow the queries. Not awaited: some queries call the server.
-    onSuccess: () => void queryClient.invalidateQueries(),
-  });
 }
