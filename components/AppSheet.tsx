@@ -2,7 +2,6 @@ import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
@@ -18,6 +17,7 @@ import { AppText } from './AppText';
 import { IsInSheetContext } from './AppTextInput';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 
 const TALL_SNAP_POINTS = ['94%'];
 
@@ -105,14 +105,11 @@ function OpenSheet(props: AppSheetProps): ReactElement {
               {footerView}
             </View>
           ) : (
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.xs }}
-            >
+            <SheetScrollView contentStyle={{ paddingBottom: insets.bottom + SPACE.xs }}>
               {header}
               <View style={styles.body}>{props.children}</View>
               {footerView}
-            </BottomSheetScrollView>
+            </SheetScrollView>
           )}
         </IsInSheetContext>
       </BottomSheet>

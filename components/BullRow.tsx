@@ -2,8 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACE } from '@/constants/theme';
 import type { TraitDef } from '@/contract/catalog';
 import { type CatalogBull, getThumbnailUrl } from '@/src/domain/catalog';
+import { useHasLargeText } from '@/src/hooks/fontScale';
 import { useTraitFormatter } from '@/src/hooks/traitFormatter';
 
 import { AppText } from './AppText';
@@ -46,6 +48,7 @@ interface TraitValueProps {
 function TraitValue({ bull, traitDef, hasLabel }: TraitValueProps): ReactElement {
   const { t } = useTranslation();
   const { formatValueWithUnit, formatRank, getLabel } = useTraitFormatter();
+  const hasLargeText = useHasLargeText();
   const value = bull.values[traitDef.key];
   const percentile = bull.percentiles[traitDef.key];
   if (value === undefined) {
@@ -56,7 +59,7 @@ function TraitValue({ bull, traitDef, hasLabel }: TraitValueProps): ReactElement
     );
   }
   return (
-    <View style={styles.traitValue}>
+    <View style={hasLargeText ? styles.valueLine : styles.valueColumn}>
       {hasLabel && (
         <AppText variant="caption" color="secondary" numberOfLines={1}>
           {traitDef.abbreviation ?? getLabel(traitDef)}
@@ -75,6 +78,12 @@ function TraitValue({ bull, traitDef, hasLabel }: TraitValueProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  traitValue: { maxWidth: '30%', alignItems: 'flex-end' },
+  valueLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACE.sm,
+  },
+  valueColumn: { maxWidth: '30%', alignItems: 'flex-end' },
   valueText: { textAlign: 'right' },
 });

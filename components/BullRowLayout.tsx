@@ -21,6 +21,7 @@ interface BullRowLayoutProps {
   name: string;
   description: string;
   thumbnailUrl?: string;
+  /** Shown below the description when the text is large. */
   trailing?: ReactNode;
   /** Makes the row a checkbox. */
   isChecked?: boolean;

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { ScreenFrame } from '@/components/ScreenFrame';
@@ -32,10 +32,7 @@ export function BullBrowser({ catalog }: { catalog: InstalledCatalog }): ReactEl
   const { bulls, breedCounts } = result;
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
 
-  const openFilterSheet = (): void => {
-    Keyboard.dismiss();
-    setIsFilterSheetOpen(true);
-  };
+  const openFilterSheet = (): void => setIsFilterSheetOpen(true);
 
   // A name sort has no value of its own, so the rows show the first filtered trait instead.
   const sortedTraitDef = catalog.traitDefsByKey.get(sort.sortKey);

@@ -15,14 +15,14 @@ import { createThemedStyles, usePalette } from '@/src/hooks/theme';
 
 import { useOpenImport } from '../more/backup/useOpenImport';
 
-// On a shorter window the picture would push the language picker out of view.
+// On a shorter window, in units of the text size, the picture would push the language picker out of view.
 const MIN_HEIGHT_FOR_PICTURE = 700;
 
 export function FirstRunScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const skipFirstRun = useSkipFirstRun();
   const openImport = useOpenImport();
   return (
@@ -40,7 +40,7 @@ export function FirstRunScreen(): ReactElement {
             onPress={openImport}
           />
         </View>
-        {height >= MIN_HEIGHT_FOR_PICTURE && (
+        {height / fontScale >= MIN_HEIGHT_FOR_PICTURE && (
           <Image source={require('@/assets/first-run.jpg')} style={styles.picture} />
         )}
         <View style={styles.introduction}>

@@ -86,6 +86,20 @@ describe('videos', () => {
     );
   });
 
+  test('a player that throws while rendering offers the browser', async () => {
+    await openBull();
+    const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    const renderPlayer = jest.spyOn(Video, 'render').mockImplementation(() => {
+      throw new Error('RCTVideo was not found');
+    });
+
+    await pressButton(/Video 1/);
+
+    expect(await screen.findByRole('button', { name: 'Open in browser' })).toBeOnTheScreen();
+    renderPlayer.mockRestore();
+    logError.mockRestore();
+  });
+
   test('a video that fails to play can be opened in the browser', async () => {
     const { links, bull } = await openBull();
     await pressButton(/Video 1/);

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppSheet } from '@/components/AppSheet';
-import { AppText } from '@/components/AppText';
 import { ChoiceChip } from '@/components/ChoiceChip';
+import { FieldMessage } from '@/components/FieldMessage';
 import { FormTextField } from '@/components/FormTextField';
 import { PillButton } from '@/components/PillButton';
 import { ToggleItem } from '@/components/ToggleItem';
@@ -130,11 +130,7 @@ export function SireSheet({ plan, sire, sires, lines, onClose }: SireSheetProps)
           />
         )}
       />
-      {formState.errors.root && (
-        <AppText role="alert" variant="detail" color="error">
-          {formState.errors.root.message}
-        </AppText>
-      )}
+      <FieldMessage error={formState.errors.root?.message} />
     </AppSheet>
   );
 }

@@ -28,9 +28,7 @@ export function BullStockRow({ stock, isExpanded, onToggle }: BullStockRowProps)
     <>
       <BullThumbnail bullId={stock.bullId} isDimmed={stock.strawCount === 0} />
       <View style={styles.text}>
-        <AppText variant="heading" numberOfLines={2}>
-          {stock.bullLabel}
-        </AppText>
+        <AppText variant="heading">{stock.bullLabel}</AppText>
         <AppText variant="detail" color="secondary">
           {joinDetails([
             t('tanks.strawCount', { count: stock.strawCount }),
