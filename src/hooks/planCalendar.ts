@@ -4,11 +4,17 @@ import {
   type UseMutationResult,
   useQuery,
   useQueryClient,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { readCalendarExports } from '@/src/db/calendarExports';
-import { type CalendarState, getCalendarState } from '@/src/domain/calendarExport';
+import {
+  type CalendarExport,
+  type CalendarState,
+  getCalendarState,
+} from '@/src/domain/calendarExport';
 import type { Plan } from '@/src/domain/plan';
+import { getPlanStatus } from '@/src/domain/planProgress';
 import { useServices } from '@/src/services';
 import {
   type CalendarContext,
@@ -34,14 +40,26 @@ function useCalendarContext(): CalendarContext {
   return { userDatabase, calendar, text: usePlanText() };
 }
 
-export function useCalendarState(plan: Plan): CalendarState {
+function useCalendarExport(planId: string): UseQueryResult<CalendarExport | undefined> {
   const { userDatabase } = useDatabases();
-  const { data: calendarExport } = useQuery({
+  return useQuery({
     queryKey: CALENDAR_EXPORTS_KEY,
     queryFn: () => readCalendarExports(userDatabase),
-    select: (calendarExports) => calendarExports.find(({ planId }) => planId === plan.id),
+    select: (calendarExports) => calendarExports.find((other) => other.planId === planId),
   });
-  return getCalendarState(plan, calendarExport);
+}
+
+export function useCalendarState(plan: Plan): CalendarState {
+  return getCalendarState(plan, useCalendarExport(plan.id).data);
+}
+
+/**
+ * True for a scheduled plan that a restore brought without its event ids. A synced calendar may
+ * still have those events, and no edit can update them.
+ */
+export function useIsCalendarUnlinked(plan: Plan, now: Date): boolean {
+  const { data: calendarExport, isSuccess } = useCalendarExport(plan.id);
+  return isSuccess && !calendarExport && getPlanStatus(plan, now) === 'scheduled';
 }
 
 export function useIsWritingCalendar(): boolean {

@@ -213,3 +213,14 @@ test('turning reminders on keeps updatedAt, so a sent copy does not look newer',
 
   expect(await readPlans(userDatabase)).toEqual([{ ...plan, hasReminders: true }]);
 });
+
+test('a restored scheduled plan warns of its unlinked events until it is exported', async () => {
+  await renderPlanner([buildPlan({ status: 'scheduled' })]);
+  fireEvent.press(await screen.findByText('Not linked to your calendar'));
+  await screen.findByText(/^Since the restore/);
+
+  await pressButton('Add to calendar');
+
+  await screen.findByText('The steps are in your calendar');
+  expect(screen.queryByText(/^Since the restore/)).toBeNull();
+});

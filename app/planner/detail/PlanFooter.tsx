@@ -7,6 +7,8 @@ import { NoticeBar } from '@/components/NoticeBar';
 import { PillButton } from '@/components/PillButton';
 import type { Plan } from '@/src/domain/plan';
 import { useIsRecordingDue } from '@/src/hooks/breeding';
+import { useCurrentTime } from '@/src/hooks/currentTime';
+import { useIsCalendarUnlinked } from '@/src/hooks/planCalendar';
 import { useServices } from '@/src/services';
 
 import { ShareSheet } from './ShareSheet';
@@ -26,11 +28,13 @@ export function PlanFooter({ plan, calendar }: PlanFooterProps): ReactElement {
   const { links } = useServices();
   const navigation = useAppNavigation();
   const isRecordingDue = useIsRecordingDue(plan);
+  const isUnlinked = useIsCalendarUnlinked(plan, useCurrentTime());
   const [isShareOpen, setIsShareOpen] = useState(false);
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_SHARE_ICON;
   const isCurrent = calendar.state === 'current';
   const problems = [
     calendar.state === 'outOfDate' && !calendar.isBusy && t('planner.calendar.outOfDate'),
+    isUnlinked && !calendar.isBusy && t('backup.calendarUnlinked'),
     calendar.isDenied && t('planner.calendar.denied'),
   ].filter(Boolean);
   const settingsLink = {

@@ -12,7 +12,7 @@ import { calculateOutlook } from '@/src/domain/planOutlook';
 import { countPastSteps, getPlanStatus } from '@/src/domain/planProgress';
 import { hasTimedAi } from '@/src/domain/protocol';
 import { listTimingViolations } from '@/src/domain/scheduleChecks';
-import { useCalendarState } from '@/src/hooks/planCalendar';
+import { useCalendarState, useIsCalendarUnlinked } from '@/src/hooks/planCalendar';
 import { usePlanText } from '@/src/hooks/planText';
 import { createThemedStyles } from '@/src/hooks/theme';
 import { describePlan } from '@/src/i18n/planSummary';
@@ -42,12 +42,14 @@ export function PlanRow({ plan, now }: { plan: Plan; now: Date }): ReactElement 
   const styles = useStyles();
   const navigation = useAppNavigation();
   const calendarState = useCalendarState(plan);
+  const isCalendarUnlinked = useIsCalendarUnlinked(plan, now);
   const status = getPlanStatus(plan, now);
   const isCompleted = status === 'completed';
   const pastCount = countPastSteps(plan, now);
   const warnings = [
     listTimingViolations(plan).length > 0 && text.t('planner.list.timingViolation'),
     calendarState === 'outOfDate' && text.t('planner.calendar.outOfDateShort'),
+    isCalendarUnlinked && text.t('backup.calendarUnlinkedShort'),
   ].filter(Boolean);
 
   return (

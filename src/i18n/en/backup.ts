@@ -69,6 +69,9 @@ export const backup = {
     tank: 'Tank imported: {{name}}',
   },
   undone: 'Changes undone',
+  calendarUnlinked:
+    'Since the restore, this plan’s calendar events are not kept up to date. Delete any you see, then add it again.',
+  calendarUnlinkedShort: 'Not linked to your calendar',
   replacesUndo:
     'Only the latest restore or import can be undone. After this one, the previous one is final.',
   localChanges: {

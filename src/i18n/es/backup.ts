@@ -72,6 +72,9 @@ export const backup: Translation<typeof english> = {
     tank: 'Termo importado: {{name}}',
   },
   undone: 'Cambios deshechos',
+  calendarUnlinked:
+    'Desde la restauración, los eventos de este plan no se actualizan. Borre los que vea y vuelva a agendarlo.',
+  calendarUnlinkedShort: 'Sin vínculo con su calendario',
   replacesUndo:
     'Solo se puede deshacer la última restauración o importación. Después de esta, la anterior queda definitiva.',
   localChanges: {

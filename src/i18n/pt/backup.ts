@@ -72,6 +72,9 @@ export const backup: Translation<typeof english> = {
     tank: 'Botijão importado: {{name}}',
   },
   undone: 'Alterações desfeitas',
+  calendarUnlinked:
+    'Desde a restauração, os eventos deste plano não são atualizados. Apague os que encontrar e agende de novo.',
+  calendarUnlinkedShort: 'Sem vínculo com a sua agenda',
   replacesUndo:
     'Só a última restauração ou importação pode ser desfeita. Depois desta, a anterior fica definitiva.',
   localChanges: {
