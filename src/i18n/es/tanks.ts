@@ -45,7 +45,7 @@ export const tanks: Translation<typeof english> = {
     sexedCount_one: '{{count, number}} sexada',
     sexedCount_other: '{{count, number}} sexadas',
     noMatchesTitle: 'No está en sus termos',
-    noMatchesMessage: 'Revise la escritura, o pruebe con el código del toro o un número de lote.',
+    noMatchesMessage: 'Revise la ortografía o pruebe con el código del toro o un número de lote.',
     showAll: 'Ver todos los termos',
   },
   detail: {
@@ -112,7 +112,7 @@ export const tanks: Translation<typeof english> = {
     message_other:
       'Este renglón y sus {{count, number}} pajillas salen de su inventario. Queda anotado en el historial.',
     submit: 'Quitar',
-    done: 'Se quitó {{bull}}',
+    done: 'Se quitó a {{bull}}',
   },
   refusals: {
     tooFewStraws_zero: 'Ya no quedan pajillas ahí.',
@@ -176,7 +176,7 @@ export const tanks: Translation<typeof english> = {
     },
     movedTo: 'Destino: {{location}}',
     movedFrom: 'Origen: {{location}}',
-    fromPlan: 'Plan de IATF',
+    fromPlan: 'Plan de servicio',
     quotedNote: '“{{note}}”',
     undoOf: 'Anulación ({{action}})',
     undone: 'Anulado',

@@ -21,7 +21,7 @@ export const tanks: Translation<typeof english> = {
   empty: {
     title: 'Saiba o que há no seu botijão',
     message:
-      'Controle cada palheta por caneca e rack e saiba quando abastecer o nitrogênio. Tudo funciona sem sinal.',
+      'Controle cada palheta por caneca e rack e saiba quando recarregar o nitrogênio. Tudo funciona sem sinal.',
   },
   missing: {
     title: 'Este botijão foi excluído',
@@ -176,7 +176,7 @@ export const tanks: Translation<typeof english> = {
     },
     movedTo: 'Destino: {{location}}',
     movedFrom: 'Origem: {{location}}',
-    fromPlan: 'Plano de IATF',
+    fromPlan: 'Plano de inseminação',
     quotedNote: '“{{note}}”',
     undoOf: 'Estorno ({{action}})',
     undone: 'Estornado',
