@@ -44,6 +44,11 @@ export async function createBackupFile(
   return { scope, createdAt, data: { ...data, breedings } };
 }
 
+async function isLatestRecord(transaction: SqlExecutor, record: ImportRecord): Promise<boolean> {
+  const storedRecord = await lastImportEntry.read(transaction);
+  return storedRecord?.appliedAt === record.appliedAt && storedRecord.isUndone === record.isUndone;
+}
+
 async function createProposal(
   transaction: SqlExecutor,
   source: ImportSource,
@@ -51,9 +56,8 @@ async function createProposal(
 ): Promise<Proposal> {
   if ('file' in source) return proposeImport(local, source.file);
   const patch = await undoPatchEntry.read(transaction);
-  const storedRecord = await lastImportEntry.read(transaction);
-  const { appliedAt, isUndone } = source.record;
-  if (!patch || storedRecord?.appliedAt !== appliedAt || storedRecord.isUndone !== isUndone) {
+  const { appliedAt } = source.record;
+  if (!patch || !(await isLatestRecord(transaction, source.record))) {
     throw new Error(`the import with appliedAt ${appliedAt} is not the latest`);
   }
   return proposeUndo(local, patch, appliedAt);
@@ -89,6 +93,8 @@ export async function applyImport(
   counts: CountsByLineId,
   appliedAt: string,
 ): Promise<void> {
+  // A double tap submits the same undo again.
+  if ('record' in source && !(await isLatestRecord(transaction, source.record))) return;
   const scope = getSourceScope(source);
   const local = await readUserData(transaction, scope);
   const proposal = await createProposal(transaction, source, local);

@@ -7,6 +7,7 @@ import { storeEveryKindOfData } from '@/tests/factories/userData';
 import { advanceClock, openPhone, sortUserData } from '@/tests/support/phone';
 import { createTemporaryDirectory } from '@/tests/support/temporaryDirectory';
 
+import { applyImport } from './imports';
 import { COLLECTION_TABLES } from './userData';
 import { readCalendarExport, readOrphanedExports, writeCalendarExport } from '../calendarExports';
 import { insertFavorite, updateFavoriteNote } from '../favorites';
@@ -174,6 +175,17 @@ describe('undo', () => {
     await phone.undoImport();
 
     expect(await phone.readData()).toEqual(restoredData);
+  });
+
+  test('is applied once when submitted twice', async () => {
+    const phone = await openPhone();
+    await phone.importFile(await (await openFilledPhone()).phone.exportFile());
+    const { source } = await phone.previewUndo();
+
+    await applyImport(phone.database, source, {}, advanceClock());
+    await applyImport(phone.database, source, {}, advanceClock());
+
+    expect(await phone.readData()).toEqual(EMPTY_USER_DATA);
   });
 
   test('survives importing the same file again', async () => {
