@@ -16,6 +16,7 @@ import { Touchable } from './Touchable';
 
 // Clears the footer of a sheet, and the comparison tray above the tab bar.
 const MIN_BOTTOM_CLEARANCE = 136;
+const MAX_FONT_SCALE = 1.5;
 const ENTERING_ANIMATION = FadeIn.duration(150);
 
 function NoticeCard({ message: notice }: { message: Notice }): ReactElement {
@@ -27,7 +28,12 @@ function NoticeCard({ message: notice }: { message: Notice }): ReactElement {
       entering={ENTERING_ANIMATION}
       style={[styles.card, notice.type === 'danger' && styles.error]}
     >
-      <AppText variant="detail" color="onPrimary" style={styles.message}>
+      <AppText
+        variant="detail"
+        color="onPrimary"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.message}
+      >
         {notice.message}
       </AppText>
       {action && (
@@ -38,7 +44,12 @@ function NoticeCard({ message: notice }: { message: Notice }): ReactElement {
             action.onPress();
           }}
         >
-          <AppText variant="detailStrong" color="onPrimary" style={styles.actionLabel}>
+          <AppText
+            variant="detailStrong"
+            color="onPrimary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.actionLabel}
+          >
             {action.label}
           </AppText>
         </Touchable>

@@ -40,6 +40,7 @@ function describeProgress(plan: Plan, pastCount: number, { t, formatter }: PlanT
 export function PlanRow({ plan, now }: { plan: Plan; now: Date }): ReactElement {
   const text = usePlanText();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const navigation = useAppNavigation();
   const calendarState = useCalendarState(plan);
   const isCalendarUnlinked = useIsCalendarUnlinked(plan, now);
@@ -57,8 +58,13 @@ export function PlanRow({ plan, now }: { plan: Plan; now: Date }): ReactElement 
       style={styles.row}
       onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}
     >
-      <View style={styles.heading}>
-        <AppText testID="plan-name" variant="heading" numberOfLines={2} style={styles.name}>
+      <View style={[styles.heading, !hasLargeText && styles.headingLine]}>
+        <AppText
+          testID="plan-name"
+          variant="heading"
+          numberOfLines={2}
+          style={!hasLargeText && styles.name}
+        >
           {plan.name}
         </AppText>
         <StatusBadge label={text.t(`planner.status.${status}`)} />
@@ -81,7 +87,8 @@ export function PlanRow({ plan, now }: { plan: Plan; now: Date }): ReactElement 
 
 const useStyles = createThemedStyles((palette) => ({
   row: { paddingVertical: SPACE.md, borderBottomWidth: 1, borderBottomColor: palette.divider },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
+  heading: { alignItems: 'flex-start', columnGap: SPACE.sm },
+  headingLine: { flexDirection: 'row' },
   name: { flex: 1 },
   meter: { marginTop: SPACE.sm, marginBottom: SPACE.xs },
 }));
