@@ -12,6 +12,7 @@ import { createThemedStyles } from '@/src/hooks/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Picture } from './Picture';
+import { createRowStyle } from './rowStyle';
 import { Touchable } from './Touchable';
 
 const MARK_ICON_SIZE = 14;
@@ -116,15 +117,7 @@ function MarkText({ text, lineCount }: { text: string; lineCount: number }): Rea
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    marginHorizontal: SPACE.lg,
-    paddingVertical: 10,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.divider,
-  },
+  row: { ...createRowStyle(palette), marginHorizontal: SPACE.lg, paddingVertical: 10 },
   thumbnail: { width: '22%', maxWidth: 96 },
   checkbox: {
     position: 'absolute',

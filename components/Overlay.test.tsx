@@ -17,7 +17,7 @@ function openDialog() {
 }
 
 describe('Overlay', () => {
-  it('hides the screen from screen readers until the sheet closes', async () => {
+  test('hides the screen from screen readers until the sheet closes', async () => {
     await renderApp();
 
     await openSheet();
@@ -27,7 +27,7 @@ describe('Overlay', () => {
     expect(await screen.findByPlaceholderText(SEARCH_PLACEHOLDER)).toBeOnTheScreen();
   });
 
-  it('hides a sheet from screen readers while a dialog covers it', async () => {
+  test('hides a sheet from screen readers while a dialog covers it', async () => {
     await renderApp();
     await openSheet();
 
@@ -36,7 +36,7 @@ describe('Overlay', () => {
     expect(screen.getByRole('heading')).toHaveTextContent('Delete?');
   });
 
-  it('dismisses the keyboard, which would cover the buttons of a dialog', async () => {
+  test('dismisses the keyboard, which would cover the buttons of a dialog', async () => {
     await renderApp();
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
 
@@ -45,7 +45,7 @@ describe('Overlay', () => {
     expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
-  it('hides the current notice on opening', async () => {
+  test('hides the current notice on opening', async () => {
     await renderApp();
     act(() => showNotice('Saved.'));
     expect(screen.getByText('Saved.')).toBeOnTheScreen();
@@ -55,7 +55,7 @@ describe('Overlay', () => {
     expect(screen.queryByText('Saved.')).toBeNull();
   });
 
-  it('hides a sheet when a tapped notification opens another screen', async () => {
+  test('hides a sheet when a tapped notification opens another screen', async () => {
     const { services } = await renderApp();
     await openSheet();
 

@@ -26,11 +26,11 @@ const TEXT_ON_FILL: [ColorRole, ColorRole][] = [
 ];
 
 describe.each(Object.entries(PALETTES))('%s palette', (_colorScheme, palette) => {
-  it.each(TEXT_ON_FILL)('gives %s on %s a contrast of at least 4.5', (text, fill) => {
+  test.each(TEXT_ON_FILL)('gives %s on %s a contrast of at least 4.5', (text, fill) => {
     expect(getContrastRatio(palette[text], palette[fill])).toBeGreaterThanOrEqual(4.5);
   });
 });
 
-it('has no text variant below 12 pt', () => {
+test('has no text variant below 12 pt', () => {
   expect(Math.min(...Object.values(TYPOGRAPHY).map((variant) => variant.fontSize))).toBe(12);
 });

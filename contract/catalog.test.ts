@@ -16,11 +16,11 @@ const bull = {
 };
 
 describe('bullSchema', () => {
-  it('reads an unknown breed as other', () => {
+  test('reads an unknown breed as other', () => {
     expect(bullSchema.parse({ ...bull, breed: 'wagyu' }).breed).toBe('other');
   });
 
-  it('ignores an unknown field', () => {
+  test('ignores an unknown field', () => {
     expect(bullSchema.parse({ ...bull, price: 30 })).toEqual(bull);
   });
 });

@@ -1,7 +1,7 @@
 import { findUnitConversion, roundToDecimals } from './units';
 
 describe('roundToDecimals', () => {
-  it.each([
+  test.each([
     [1.005, 2, 1.01],
     [-1.005, 2, -1.01],
     [79.46, 1, 79.5],
@@ -12,11 +12,11 @@ describe('roundToDecimals', () => {
 });
 
 describe('findUnitConversion', () => {
-  it('converts pounds to kilograms', () => {
+  test('converts pounds to kilograms', () => {
     expect(findUnitConversion('lb')).toMatchObject({ metricUnit: 'kg', factor: 0.45359237 });
   });
 
-  it('has no conversion for centimeters', () => {
+  test('has no conversion for centimeters', () => {
     expect(findUnitConversion('cm')).toBeUndefined();
   });
 });

@@ -15,6 +15,7 @@ import { useBullSort } from '@/src/hooks/bullSearch';
 import { useCatalog } from '@/src/hooks/catalog';
 import { useFavorites } from '@/src/hooks/favorites';
 import { createThemedStyles } from '@/src/hooks/theme';
+import { joinDetails } from '@/src/i18n/joinDetails';
 
 import { BullList } from '../bulls/BullList';
 import { CompareButton } from '../bulls/compare/CompareButton';
@@ -108,7 +109,7 @@ function MissingFavoriteRows(props: { favorites: Favorite[]; reason: string }): 
           key={bullId}
           bullId={bullId}
           name={bullLabel}
-          description={[bullCode, props.reason].filter(Boolean).join(' · ')}
+          description={joinDetails([bullCode, props.reason])}
           onPress={() => navigation.navigate('BullDetail', { bullId })}
         />
       ))}

@@ -12,7 +12,7 @@ import {
 } from '@/tests/support/renderApp';
 
 describe('first run', () => {
-  it('shows the size of the catalog before the download', async () => {
+  test('shows the size of the catalog before the download', async () => {
     await renderApp({
       state: 'fresh',
       prepare: ({ server }) => server.setCatalog(buildSampleCatalog(), { compressedBytes: 98_000 }),
@@ -21,7 +21,7 @@ describe('first run', () => {
     expect(await screen.findByText('5 bulls · 98 KB')).toBeOnTheScreen();
   });
 
-  it('asks for a connection when offline', async () => {
+  test('asks for a connection when offline', async () => {
     await renderApp({
       state: 'fresh',
       prepare: ({ services }) => services.network.setState('offline'),
@@ -30,7 +30,7 @@ describe('first run', () => {
     expect(screen.getByText('Connect to download the bull catalog')).toBeOnTheScreen();
   });
 
-  it('opens the planner when skipped', async () => {
+  test('opens the planner when skipped', async () => {
     await renderApp({ state: 'fresh' });
 
     await pressButton('Use the planner and tanks first');
@@ -38,7 +38,7 @@ describe('first run', () => {
     expect(await screen.findByText('Plan your breeding season')).toBeOnTheScreen();
   });
 
-  it('stays skipped after a restart', async () => {
+  test('stays skipped after a restart', async () => {
     const { restartApp } = await renderApp({ state: 'fresh' });
     await pressButton('Use the planner and tanks first');
     await screen.findByTestId('tab-tanks');
@@ -48,7 +48,7 @@ describe('first run', () => {
     expect(screen.getByTestId('tab-tanks')).toBeOnTheScreen();
   });
 
-  it('returns to the download button after Cancel', async () => {
+  test('returns to the download button after Cancel', async () => {
     await renderApp({
       state: 'fresh',
       prepare: ({ server }) => server.setFault('/catalog/:version', { type: 'stall' }),
@@ -61,7 +61,7 @@ describe('first run', () => {
     expect(await screen.findByRole('button', { name: 'Download catalog' })).toBeOnTheScreen();
   });
 
-  it('downloads on retry after a refusal', async () => {
+  test('downloads on retry after a refusal', async () => {
     const { server } = await renderApp({ state: 'fresh' });
     server.setFault('/catalog/:version', { type: 'refuse' });
     await pressButton('Download catalog');
@@ -77,7 +77,7 @@ describe('first run', () => {
 describe('update', () => {
   const newCatalog = buildCatalog([{ name: 'Lone Pine Surveyor' }], '2027.2');
 
-  it('shows the banner on launch without downloading', async () => {
+  test('shows the banner on launch without downloading', async () => {
     const { server } = await renderApp({ prepare: ({ server }) => server.setCatalog(newCatalog) });
 
     await screen.findByText('New genetic data is available');
@@ -85,7 +85,7 @@ describe('update', () => {
     expect(server.requests.map((request) => request.url)).not.toContain('/catalog/2027.2');
   });
 
-  it('shows the banner on returning to the foreground', async () => {
+  test('shows the banner on returning to the foreground', async () => {
     const { server } = await renderApp();
     await openTab('more');
     await pressButton('Settings');
@@ -100,13 +100,13 @@ describe('update', () => {
     expect(await screen.findByText('New genetic data is available')).toBeOnTheScreen();
   });
 
-  it('treats an older version on the server as an update', async () => {
+  test('treats an older version on the server as an update', async () => {
     await renderApp({ prepare: ({ server }) => server.setCatalog(buildSampleCatalog('2026.9')) });
 
     expect(await screen.findByText('New genetic data is available')).toBeOnTheScreen();
   });
 
-  it('counts the favorites that the update removes', async () => {
+  test('counts the favorites that the update removes', async () => {
     await renderApp({
       prepare: async ({ server, userDatabase }) => {
         server.setCatalog(newCatalog);
@@ -120,7 +120,7 @@ describe('update', () => {
     expect(await screen.findByText(/1 of your favorites is no longer in it/)).toBeOnTheScreen();
   });
 
-  it('keeps the list when the update fails', async () => {
+  test('keeps the list when the update fails', async () => {
     const { server } = await renderApp({ prepare: ({ server }) => server.setCatalog(newCatalog) });
     await screen.findByText('New genetic data is available');
     server.setFault('/catalog/:version', { type: 'captive-portal' });

@@ -12,7 +12,7 @@ import { playHaptic } from '@/src/hooks/haptics';
 import { createThemedStyles } from '@/src/hooks/theme';
 
 const MAX_TEXT_LENGTH = 6;
-/** With less room than this, in units of the text size, the controls wrap below the label. */
+/** Multiplied by `fontScale`. Below this label width, the controls wrap to the next line. */
 const MIN_LABEL_WIDTH = 116;
 
 interface CountStepperProps {

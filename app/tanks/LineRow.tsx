@@ -4,18 +4,20 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { PillButton } from '@/components/PillButton';
+import { createRowStyle } from '@/components/rowStyle';
 import { Touchable } from '@/components/Touchable';
 import { SPACE } from '@/constants/theme';
 import type { InventoryLine } from '@/src/domain/tanks/entities';
 import { useFormatter } from '@/src/hooks/formatter';
 import { createThemedStyles } from '@/src/hooks/theme';
+import { joinDetails } from '@/src/i18n/joinDetails';
 
 import { BullThumbnail } from './BullThumbnail';
 import { CatalogAbsenceLabel } from './CatalogAbsenceLabel';
 import type { LineSheetRequest } from './changes/LineSheets';
-import { describeBatch, describeLine, describeLocation, joinDetails } from './descriptions';
+import { describeBatch, describeLine, describeLocation } from './descriptions';
 
-/** Below this width, in units of the text size, the name needs the thumbnail's room. */
+/** Below this `width / fontScale`, the row omits its thumbnail so that the name fits. */
 const MIN_WIDTH_WITH_THUMBNAIL = 350;
 
 interface LineRowProps {
@@ -32,8 +34,8 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const isEmpty = line.straws === 0;
-  const namesBull = tankName === undefined;
-  const location = namesBull
+  const isBullNamed = tankName === undefined;
+  const location = isBullNamed
     ? line.cane && t('tanks.location.cane', { cane: line.cane })
     : describeLocation(line, t);
   const details = joinDetails([location, describeBatch(line, t)]);
@@ -42,11 +44,11 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
   return (
     <View testID="line-row" style={styles.row}>
       <Touchable style={styles.summary} onPress={() => onOpenSheet({ sheet: 'menu', line })}>
-        {namesBull && width / fontScale >= MIN_WIDTH_WITH_THUMBNAIL && (
+        {isBullNamed && width / fontScale >= MIN_WIDTH_WITH_THUMBNAIL && (
           <BullThumbnail bullId={line.bullId} isDimmed={isEmpty} />
         )}
         <View style={styles.text}>
-          <AppText variant={namesBull ? 'heading' : 'body'} color={color}>
+          <AppText variant={isBullNamed ? 'heading' : 'body'} color={color}>
             {tankName ?? line.bullLabel}
           </AppText>
           {details !== '' && (
@@ -54,7 +56,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
               {details}
             </AppText>
           )}
-          {namesBull && <CatalogAbsenceLabel bullId={line.bullId} />}
+          {isBullNamed && <CatalogAbsenceLabel bullId={line.bullId} />}
         </View>
         <AppText
           testID="line-count"
@@ -79,14 +81,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
 });
 
 const useStyles = createThemedStyles((palette) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    marginHorizontal: SPACE.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.divider,
-  },
+  row: { ...createRowStyle(palette), marginHorizontal: SPACE.lg },
   summary: {
     flex: 1,
     minHeight: 64,

@@ -10,8 +10,8 @@ import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { sumStraws, type TankSummary } from '@/src/domain/tanks/inventory';
 import { useTanks } from '@/src/hooks/tanks';
+import { joinDetails } from '@/src/i18n/joinDetails';
 
-import { joinDetails } from './descriptions';
 import { TankList } from './list/TankList';
 import { useExportActions } from './useExportActions';
 import { useOpenImport } from '../more/backup/useOpenImport';

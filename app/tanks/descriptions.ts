@@ -3,10 +3,7 @@ import type { TFunction } from 'i18next';
 import type { InventoryLine } from '@/src/domain/tanks/entities';
 import { countBulls, type TankSummary } from '@/src/domain/tanks/inventory';
 import type { RefillStatus } from '@/src/domain/tanks/nitrogen';
-
-export function joinDetails(details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
+import { joinDetails } from '@/src/i18n/joinDetails';
 
 /** `Canister 2, cane D` */
 export function describeLocation(

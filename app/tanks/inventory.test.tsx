@@ -75,7 +75,8 @@ test('the notice undoes a removal after its sheet has closed', async () => {
   await waitForCounts(['10']);
 });
 
-test('the history shows a note and undoes the latest change', async () => {
+/** Uses 1 of 10 straws with the note `Cow 214`. */
+async function openHistoryAfterUse() {
   await openTank();
   await pressButton(/^Use straws:/);
   await enterText('Cow tags or a note (optional)', 'Cow 214');
@@ -83,7 +84,16 @@ test('the history shows a note and undoes the latest change', async () => {
   await waitForCounts(['9']);
   await pressButton('Close');
   await pressButton('History');
-  await screen.findByText('“Cow 214”');
+}
+
+test('the history shows the note of a change', async () => {
+  await openHistoryAfterUse();
+
+  expect(await screen.findByText('“Cow 214”')).toBeOnTheScreen();
+});
+
+test('the history undoes the latest change', async () => {
+  await openHistoryAfterUse();
 
   await pressButton('Undo latest change');
   fireEvent.press(within(await screen.findByTestId('confirmation')).getByText('Undo'));

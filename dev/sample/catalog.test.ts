@@ -6,19 +6,19 @@ import { generateCatalog } from './catalog';
 const catalog = generateCatalog({ seed: 7, bullCount: 500 });
 
 describe('generateCatalog', () => {
-  it('satisfies the catalog schema', () => {
+  test('satisfies the catalog schema', () => {
     expect(catalogSchema.parse(catalog).bulls).toHaveLength(500);
   });
 
-  it('returns the same catalog for the same seed', () => {
+  test('returns the same catalog for the same seed', () => {
     expect(generateCatalog({ seed: 7, bullCount: 500 })).toEqual(catalog);
   });
 
-  it.each(['id', 'name', 'regNumber'] as const)('gives each bull a unique %s', (field) => {
+  test.each(['id', 'name', 'regNumber'] as const)('gives each bull a unique %s', (field) => {
     expect(new Set(catalog.bulls.map((bull) => bull[field])).size).toBe(500);
   });
 
-  it('keeps every value in its plausible range', () => {
+  test('keeps every value in its plausible range', () => {
     const implausibleValues = catalog.traitValues.filter(({ traitKey, value }) => {
       const [min, max] = getTrait(traitKey).plausibleRange;
       return value < min || value > max;
@@ -27,7 +27,7 @@ describe('generateCatalog', () => {
     expect(implausibleValues).toEqual([]);
   });
 
-  it('ranks a lower birth weight nearer the top of the breed', () => {
+  test('ranks a lower birth weight nearer the top of the breed', () => {
     const percentiles = catalog.traitValues
       .filter(({ bullId, traitKey }) => bullId.includes('AN') && traitKey === 'BW')
       .sort((first, second) => first.value - second.value)

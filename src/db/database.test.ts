@@ -6,7 +6,7 @@ async function openNumberTable() {
   return userDatabase;
 }
 
-it('rolls back a transaction whose work rejects', async () => {
+test('rolls back a transaction whose work rejects', async () => {
   const database = await openNumberTable();
 
   const result = database.runTransaction(async (transaction) => {
@@ -18,7 +18,7 @@ it('rolls back a transaction whose work rejects', async () => {
   expect(await database.getRows('SELECT * FROM numbers')).toEqual([]);
 });
 
-it('keeps a concurrent statement out of a transaction that rolls back', async () => {
+test('keeps a concurrent statement out of a transaction that rolls back', async () => {
   const database = await openNumberTable();
 
   await Promise.allSettled([
@@ -32,7 +32,7 @@ it('keeps a concurrent statement out of a transaction that rolls back', async ()
   expect(await database.getRows('SELECT * FROM numbers')).toEqual([{ value: 2 }]);
 });
 
-it('reports a full disk although SQLite has already rolled back', async () => {
+test('reports a full disk although SQLite has already rolled back', async () => {
   const database = await openNumberTable();
   await database.execute('PRAGMA max_page_count = 1');
 

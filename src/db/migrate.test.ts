@@ -19,7 +19,7 @@ async function openDatabase(beforeStatement: (sql: string) => void = () => undef
   return database;
 }
 
-it('applies only the migrations after the stored version', async () => {
+test('applies only the migrations after the stored version', async () => {
   const database = await openDatabase();
 
   await applyMigrations(database, [CREATE_TABLE, ADD_COLUMN]);
@@ -27,11 +27,11 @@ it('applies only the migrations after the stored version', async () => {
   expect(await database.getRows('SELECT * FROM numbers')).toEqual([{ value: 1, square: 1 }]);
 });
 
-it('rejects a stored version above the supported version', async () => {
+test('rejects a stored version above the supported version', async () => {
   await expect(applyMigrations(await openDatabase(), [])).rejects.toThrow(NewerSchemaError);
 });
 
-it.each(['BEGIN IMMEDIATE', ADD_COLUMN, 'PRAGMA user_version = 2', 'COMMIT'])(
+test.each(['BEGIN IMMEDIATE', ADD_COLUMN, 'PRAGMA user_version = 2', 'COMMIT'])(
   'keeps the old schema and version when %p fails',
   async (failingSql) => {
     const database = await openDatabase((sql) => {

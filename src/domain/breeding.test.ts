@@ -11,7 +11,7 @@ const LINES = [
 ];
 
 describe('calculateSireSupply', () => {
-  it('counts sexed straws apart for a conventional sire', () => {
+  test('counts sexed straws apart for a conventional sire', () => {
     expect(calculateSireSupply(buildSire({ headCount: 80 }), LINES)).toEqual({
       onHandCount: 24,
       shortCount: 56,
@@ -19,7 +19,7 @@ describe('calculateSireSupply', () => {
     });
   });
 
-  it('counts only sexed straws for a sexed sire', () => {
+  test('counts only sexed straws for a sexed sire', () => {
     expect(calculateSireSupply(buildSire({ headCount: 3, isSexed: true }), LINES)).toEqual({
       onHandCount: 5,
       shortCount: 0,
@@ -27,27 +27,27 @@ describe('calculateSireSupply', () => {
     });
   });
 
-  it('matches a typed name without case', () => {
+  test('matches a typed name without case', () => {
     expect(calculateSireSupply(buildSire({ bullLabel: 'OLD RED' }), LINES).onHandCount).toBe(24);
   });
 });
 
 describe('suggestStrawUses', () => {
-  it('empties the smallest line first', () => {
+  test('empties the smallest line first', () => {
     expect(suggestStrawUses([buildSire({ headCount: 6 })], LINES)).toEqual([
       { lineId: 'small', count: 4 },
       { lineId: 'large', count: 2 },
     ]);
   });
 
-  it('does not cover a shortage with sexed straws', () => {
+  test('does not cover a shortage with sexed straws', () => {
     expect(
       suggestStrawUses([buildSire({ headCount: 80 })], LINES).map(({ lineId }) => lineId),
     ).toEqual(['small', 'large']);
   });
 });
 
-it.each([
+test.each([
   ['4', 4],
   [' ', 0],
   ['5', undefined],

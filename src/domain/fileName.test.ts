@@ -1,6 +1,6 @@
 import { toFileName } from './fileName';
 
-it.each([
+test.each([
   ['Vacas / Otoño', 'vacas-otono.ics'],
   ['../../user.db', 'user-db.ics'],
   ['🐂', 'sirebook.ics'],

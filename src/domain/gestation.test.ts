@@ -6,7 +6,7 @@ import {
 } from './gestation';
 
 describe('calculateCalvingWindow', () => {
-  it('adds gestationDays and a 14-day margin across a leap day', () => {
+  test('adds gestationDays and a 14-day margin across a leap day', () => {
     expect(calculateCalvingWindow('2027-05-15', 283)).toEqual({
       expectedDate: '2028-02-22',
       startDate: '2028-02-08',
@@ -14,16 +14,16 @@ describe('calculateCalvingWindow', () => {
     });
   });
 
-  it.each([269, 296, 283.5, NaN])('rejects gestationDays %p', (gestationDays) => {
+  test.each([269, 296, 283.5, NaN])('rejects gestationDays %p', (gestationDays) => {
     expect(() => calculateCalvingWindow('2027-05-15', gestationDays)).toThrow(RangeError);
   });
 });
 
-it('calculates the breeding date from a calving date', () => {
+test('calculates the breeding date from a calving date', () => {
   expect(calculateBreedingDate('2028-02-22', 283)).toBe('2027-05-15');
 });
 
-it.each([
+test.each([
   ['2027-05-14', 'notBred', 284],
   ['2027-05-15', 'pregnant', 283],
   ['2028-02-21', 'pregnant', 1],
@@ -33,7 +33,7 @@ it.each([
   expect(getPregnancyProgress('2027-05-15', 283, today)).toMatchObject({ stage, remainingDays });
 });
 
-it.each([
+test.each([
   [279.4, 'sire', 279],
   [295, 'sire', 295],
   [null, 'missing', 283],

@@ -2,13 +2,13 @@ import { addDays } from 'date-fns/addDays';
 import { addYears } from 'date-fns/addYears';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
+import { MAX_GESTATION_DAYS, MIN_GESTATION_DAYS } from '@/contract/gestation';
+
 import { parseLocalTime, toLocalDate } from './localTime';
 
 // Every date in this module is a `yyyy-MM-dd` string, so string order is date order.
 
 export const DEFAULT_GESTATION_DAYS = 283;
-export const MIN_GESTATION_DAYS = 270;
-export const MAX_GESTATION_DAYS = 295;
 export const CALVING_MARGIN_DAYS = 14;
 
 export interface CalvingWindow {

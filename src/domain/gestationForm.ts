@@ -1,9 +1,6 @@
-import {
-  calculateBreedingDate,
-  isMoreThanYearAhead,
-  MAX_GESTATION_DAYS,
-  MIN_GESTATION_DAYS,
-} from './gestation';
+import { MAX_GESTATION_DAYS, MIN_GESTATION_DAYS } from '@/contract/gestation';
+
+import { calculateBreedingDate, isMoreThanYearAhead } from './gestation';
 import { createWholeNumberSchema } from './wholeNumber';
 
 const gestationDaysSchema = createWholeNumberSchema(MIN_GESTATION_DAYS, MAX_GESTATION_DAYS);

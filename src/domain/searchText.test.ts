@@ -8,7 +8,7 @@ function isMatch(bull: Parameters<typeof buildCatalogBull>[0], query: string) {
 
 const LANDMARK = { name: 'Cedar Rim Landmark', code: '99AN1482', regNumber: '19829294' };
 
-it.each([
+test.each([
   '',
   'CEDAR',
   'landmark cedar',
@@ -29,11 +29,11 @@ it.each([
   expect(isMatch(LANDMARK, query)).toBe(true);
 });
 
-it.each(['cedar anvil', '99AN1483', '19829295', 'darrim'])('does not match query %p', (query) => {
+test.each(['cedar anvil', '99AN1483', '19829295', 'darrim'])('does not match query %p', (query) => {
   expect(isMatch(LANDMARK, query)).toBe(false);
 });
 
-it.each([
+test.each([
   ['Río Seco Relámpago', 'rio relampago'],
   ['Rio Seco', 'RÍO'],
   ["O'Brien 12", 'obrien'],
@@ -46,6 +46,6 @@ it.each([
   expect(isMatch({ name }, query)).toBe(true);
 });
 
-it('finds a registration number typed with the polled prefix that the catalog omits', () => {
+test('finds a registration number typed with the polled prefix that the catalog omits', () => {
   expect(isMatch({ name: 'Advance', regNumber: '44321098' }, 'P44321098')).toBe(true);
 });

@@ -1,6 +1,6 @@
 import { getDefaultSettings } from './settings';
 
-it.each([
+test.each([
   ['pt', 'pt'],
   ['fr', 'en'],
   [null, 'en'],
@@ -8,7 +8,7 @@ it.each([
   expect(getDefaultSettings({ languageCode, measurementSystem: 'us' }).lang).toBe(lang);
 });
 
-it.each([
+test.each([
   ['us', 'us'],
   ['metric', 'metric'],
   ['uk', 'metric'],
@@ -16,7 +16,7 @@ it.each([
   expect(getDefaultSettings({ languageCode: 'en', measurementSystem }).units).toBe(units);
 });
 
-it('takes the units from regionCode when the device reports no measurementSystem', () => {
+test('takes the units from regionCode when the device reports no measurementSystem', () => {
   expect(
     getDefaultSettings({ languageCode: 'en', measurementSystem: null, regionCode: 'US' }).units,
   ).toBe('us');

@@ -4,10 +4,10 @@ function sortNames(names: string[]) {
   return sortByText(names, (name) => name);
 }
 
-it('sorts names without regard to case or accents', () => {
+test('sorts names without regard to case or accents', () => {
   expect(sortNames(['Zephyr', 'Ávila', 'basalt'])).toEqual(['Ávila', 'basalt', 'Zephyr']);
 });
 
-it('sorts numbers inside names by value', () => {
+test('sorts numbers inside names by value', () => {
   expect(sortNames(['Advance 40K', 'Advance 9K'])).toEqual(['Advance 9K', 'Advance 40K']);
 });

@@ -2,7 +2,7 @@ import { createWholeNumberSchema } from './wholeNumber';
 
 const schema = createWholeNumberSchema(1, 9_999);
 
-it.each([
+test.each([
   [' 12 ', 12],
   ['007', 7],
   ['1,200', 1200],
@@ -12,6 +12,6 @@ it.each([
   expect(schema.parse(text)).toBe(expected);
 });
 
-it.each(['', '0', '-3', '1.5', '0.500', '1e3', '10000', 'ten'])('rejects %p', (text) => {
+test.each(['', '0', '-3', '1.5', '0.500', '1e3', '10000', 'ten'])('rejects %p', (text) => {
   expect(schema.safeParse(text).success).toBe(false);
 });

@@ -5,6 +5,7 @@ import type { BullFilter } from '@/src/domain/bullFilter';
 import type { InstalledCatalog } from '@/src/domain/catalog';
 import type { TraitRange } from '@/src/domain/traitRange';
 import { getTraitAbbreviation } from '@/src/domain/traits';
+import { joinDetails } from '@/src/i18n/joinDetails';
 
 import { useTraitFormatter } from './traitFormatter';
 
@@ -42,12 +43,10 @@ export function useDescribeFilter(
   };
 
   return ({ query, breeds, ranges, isOnHandOnly }) =>
-    [
+    joinDetails([
       query.trim() && `“${query.trim()}”`,
       breeds.map((breed) => t(`bulls.breeds.${breed}`)).join(', '),
       isOnHandOnly && t('filters.onHand.summary'),
       ...ranges.map(describeRange),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
 }

@@ -2,7 +2,7 @@ import { createFormatter } from './formatter';
 
 const STEP_TIME = new Date(2027, 4, 12, 17, 0);
 
-it.each([
+test.each([
   ['en', 'Wed, May 12 · 5:00 PM'],
   ['es', 'mié, 12 may · 17:00'],
   ['pt', 'qua, 12 mai · 17:00'],
@@ -10,7 +10,7 @@ it.each([
   expect(createFormatter(language, language).formatDateTime(STEP_TIME)).toBe(expected);
 });
 
-it.each([
+test.each([
   [1.5, '+1.5'],
   [-0.9, '−0.9'],
   [0, '0'],
@@ -20,7 +20,7 @@ it.each([
   );
 });
 
-it.each([
+test.each([
   ['es-MX', '0.5'],
   ['es-AR', '0,5'],
 ])('uses the decimal separator of %s', (languageTag, expected) => {

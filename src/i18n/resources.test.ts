@@ -25,16 +25,16 @@ describe.each([
   ['es', es],
   ['pt', pt],
 ])('%s', (_language, resource) => {
-  it('has the keys and placeholders of the English resource', () => {
+  test('has the keys and placeholders of the English resource', () => {
     expect(getPlaceholdersByKey(resource)).toEqual(getPlaceholdersByKey(en));
   });
 
-  it('has no empty text', () => {
+  test('has no empty text', () => {
     expect(flattenResource(resource).filter(([, text]) => text.trim() === '')).toEqual([]);
   });
 });
 
-it('pairs every singular with a plural', () => {
+test('pairs every singular with a plural', () => {
   const keys = flattenResource(en).map(([key]) => key);
   const getStems = (suffix: string) =>
     keys
@@ -44,7 +44,7 @@ it('pairs every singular with a plural', () => {
   expect(getStems('_one')).toEqual(getStems('_other'));
 });
 
-it.each([
+test.each([
   ['en', 1, '1 bull'],
   ['en', 5000, '5,000 bulls'],
   ['es', 0, '0 toros'],
@@ -53,7 +53,7 @@ it.each([
   expect(createI18n(language).t('catalog.bullCount', { count })).toBe(expected);
 });
 
-it("groups the digits of a count as the device's region does", () => {
+test("groups the digits of a count as the device's region does", () => {
   expect(
     createI18n('es', () => createFormatter('es', 'es-MX')).t('catalog.bullCount', { count: 1400 }),
   ).toBe('1,400 toros');

@@ -16,7 +16,7 @@ function startPendingDownload() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('aborts after 20 s without progress', () => {
+test('aborts after 20 s without progress', () => {
   const { signal } = startPendingDownload();
 
   jest.advanceTimersByTime(20_000);
@@ -24,7 +24,7 @@ it('aborts after 20 s without progress', () => {
   expect(signal.aborted).toBe(true);
 });
 
-it('continues past 20 s while progress arrives', () => {
+test('continues past 20 s while progress arrives', () => {
   const { signal, onProgress } = startPendingDownload();
 
   for (let writtenBytes = 1; writtenBytes <= 10; writtenBytes += 1) {

@@ -8,7 +8,7 @@ function parseEditedCatalog(editCatalog: (catalog: ReturnType<typeof JSON.parse>
   return parseCatalog(JSON.stringify(catalog), buildCatalogMeta());
 }
 
-it('attaches values, accuracies and percentiles to their bull', async () => {
+test('attaches values, accuracies and percentiles to their bull', async () => {
   const { bulls } = await parseEditedCatalog(() => undefined);
 
   expect(bulls.find((bull) => bull.code === '99AN1482')).toMatchObject({
@@ -18,25 +18,25 @@ it('attaches values, accuracies and percentiles to their bull', async () => {
   });
 });
 
-it('maps an unknown breed to other', async () => {
+test('maps an unknown breed to other', async () => {
   const { bulls } = await parseEditedCatalog((catalog) => (catalog.bulls[0].breed = 'nelore'));
 
   expect(bulls.find((bull) => bull.code === '99AN1482')?.breed).toBe('other');
 });
 
-it('ignores an unknown field', async () => {
+test('ignores an unknown field', async () => {
   const { bulls } = await parseEditedCatalog((catalog) => (catalog.bulls[0].price = 25));
 
   expect(bulls.find((bull) => bull.code === '99AN1482')).not.toHaveProperty('price');
 });
 
-it('rejects an empty catalog', async () => {
+test('rejects an empty catalog', async () => {
   const json = JSON.stringify({ bulls: [], traitValues: [], traitDefs: [] });
 
   await expect(parseCatalog(json, buildCatalogMeta({ bullCount: 0 }))).rejects.toThrow('bulls');
 });
 
-it.each([
+test.each([
   ['a wrong bullCount', (catalog) => catalog.bulls.pop(), 'expected bullCount 5'],
   ['a duplicate bull', (catalog) => catalog.bulls.push(catalog.bulls[0]), 'duplicate bull id'],
   ['another version', (catalog) => (catalog.bulls[2].catalogVersion = '2027.2'), 'catalogVersion'],

@@ -57,7 +57,7 @@ async function setUpPhone() {
   return { ...databases, directory, server, files, controller, beforeStatement, runUpdate };
 }
 
-it('replaces the installed version and keeps personal data', async () => {
+test('replaces the installed version and keeps personal data', async () => {
   const { directory, runUpdate } = await setUpPhone();
 
   await runUpdate();
@@ -65,7 +65,7 @@ it('replaces the installed version and keeps personal data', async () => {
   expect(await readStoredState(directory)).toEqual(NEW_STATE);
 });
 
-it('stores the same catalog that it returns', async () => {
+test('stores the same catalog that it returns', async () => {
   const { catalogDatabase, runUpdate } = await setUpPhone();
 
   const catalog = await runUpdate();
@@ -73,7 +73,7 @@ it('stores the same catalog that it returns', async () => {
   expect((await readCatalog(catalogDatabase))?.bulls).toEqual(catalog.bulls);
 });
 
-it('deletes the downloaded file', async () => {
+test('deletes the downloaded file', async () => {
   const { files, runUpdate } = await setUpPhone();
 
   await runUpdate();
@@ -81,7 +81,7 @@ it('deletes the downloaded file', async () => {
   expect(await files.listFiles('temporary')).toEqual([]);
 });
 
-it.each([
+test.each([
   ['/catalog/meta', { type: 'refuse', status: 500 }, 'connection'],
   ['/catalog/meta', { type: 'captive-portal' }, 'connection'],
   ['/catalog/:version', { type: 'refuse', status: 500 }, 'connection'],
@@ -95,7 +95,7 @@ it.each([
   expect(await readStoredState(directory)).toEqual(OLD_STATE);
 });
 
-it('keeps the old version when the download stalls until the timeout', async () => {
+test('keeps the old version when the download stalls until the timeout', async () => {
   const { directory, server, runUpdate } = await setUpPhone();
   server.setFault('/catalog/:version', { type: 'stall' });
   jest.useFakeTimers({
@@ -109,7 +109,7 @@ it('keeps the old version when the download stalls until the timeout', async () 
   expect(await readStoredState(directory)).toEqual(OLD_STATE);
 });
 
-it('keeps the old version when the server replaces the version mid-download', async () => {
+test('keeps the old version when the server replaces the version mid-download', async () => {
   const { directory, server, runUpdate } = await setUpPhone();
 
   await expect(runUpdate(() => server.setCatalog(buildSampleCatalog('2027.3')))).rejects.toThrow();
@@ -117,7 +117,7 @@ it('keeps the old version when the server replaces the version mid-download', as
   expect(await readStoredState(directory)).toEqual(OLD_STATE);
 });
 
-it.each(['downloading', 'installing'])(
+test.each(['downloading', 'installing'])(
   'keeps the old version when cancelled while %s',
   async (abortPhase) => {
     const { directory, controller, runUpdate } = await setUpPhone();
@@ -130,7 +130,7 @@ it.each(['downloading', 'installing'])(
   },
 );
 
-it('keeps the old version when the download is cut at any of 100 offsets', async () => {
+test('keeps the old version when the download is cut at any of 100 offsets', async () => {
   const { directory, server, runUpdate } = await setUpPhone();
   const byteCount = Buffer.byteLength(JSON.stringify(NEW_CATALOG));
   const offsets = fc.uniqueArray(fc.noBias(fc.nat(byteCount - 1)), {
@@ -145,7 +145,7 @@ it('keeps the old version when the download is cut at any of 100 offsets', async
   }
 });
 
-it('reports a full disk and keeps the old version when any statement fails', async () => {
+test('reports a full disk and keeps the old version when any statement fails', async () => {
   const reference = await setUpPhone();
   await reference.runUpdate();
 
@@ -160,7 +160,7 @@ it('reports a full disk and keeps the old version when any statement fails', asy
   }
 });
 
-it('has the old version after a kill at any statement', async () => {
+test('has the old version after a kill at any statement', async () => {
   const { directory, catalogDatabase, beforeStatement, runUpdate } = await setUpPhone();
   // A one-page cache spills uncommitted pages to disk, as a large catalog does.
   await catalogDatabase.execute('PRAGMA cache_size = 1');

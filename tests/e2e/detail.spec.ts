@@ -1,4 +1,5 @@
-import { clickButton, FEATURED_BULL, pressBull } from './support/bullActions';
+import { FEATURED_BULL, pressBull } from './support/bullActions';
+import { pressExactButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 
 const STEP_COUNT = 20;
@@ -27,7 +28,7 @@ async function dispatchGesture(page, getPoints) {
 
 async function openViewer(page, t) {
   await pressBull(page, t, FEATURED_BULL);
-  await clickButton(page, t('media.photo', { position: 1, total: 4 }));
+  await pressExactButton(page, t('media.photo', { position: 1, total: 4 }));
   const viewer = page.getByTestId('photo-viewer');
   await expect(viewer.getByTestId('child-0').locator('img')).toHaveCount(1);
   const { width, height, y: top } = await viewer.boundingBox();
@@ -37,10 +38,10 @@ async function openViewer(page, t) {
 test.beforeEach(({ app }) => app.openWithCatalog());
 
 test('the comparison aligns each value under its bull while scrolled', async ({ page, t }) => {
-  await clickButton(page, t('compare.title'));
+  await pressExactButton(page, t('compare.title'));
   await pressBull(page, t, FEATURED_BULL);
   await pressBull(page, t, 'Basalt Creek Anvil');
-  await clickButton(page, t('compare.open', { count: 2 }));
+  await pressExactButton(page, t('compare.open', { count: 2 }));
   const row = page.getByRole('button', { name: /^Marbling/ });
   await row.scrollIntoViewIfNeeded();
 
@@ -88,7 +89,7 @@ test("a favorite's photo is displayed after a restart with the server stopped", 
   server,
 }) => {
   await pressBull(page, t, FEATURED_BULL);
-  await clickButton(page, t('favorites.add'));
+  await pressExactButton(page, t('favorites.add'));
   const photo = page.getByRole('button', { name: t('media.photo', { position: 4, total: 4 }) });
   await expect(photo.locator('img[src^="blob:"]')).toBeAttached({ timeout: 30_000 });
 

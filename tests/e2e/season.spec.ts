@@ -1,5 +1,6 @@
 import { chooseFile, openBackupScreen, readSharedFile } from './support/backupFiles';
 import { getBullRows } from './support/bullActions';
+import { getButton, pressButton } from './support/buttons';
 import { createFilterDriver } from './support/filterDriver';
 import { expect, test } from './support/fixtures';
 import { PlannerDriver } from './support/plannerDriver';
@@ -18,8 +19,6 @@ test('a new user goes through a breeding season', async ({ app, page, server, t 
   test.slow();
   const filters = createFilterDriver(page, t);
   const planner = new PlannerDriver(page, t);
-  const getButton = (name: string | RegExp) => page.getByRole('button', { name }).last();
-  const pressButton = (name: string | RegExp) => getButton(name).click();
   const openTab = (name: string) => page.getByRole('tab', { name }).click();
   const expectText = (text: string | RegExp) =>
     expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -32,11 +31,11 @@ test('a new user goes through a breeding season', async ({ app, page, server, t 
     await app.open({ now: '2027-03-01T09:00:00-06:00' });
     await app.setNetworkState('offline');
     await expectText('Connect to download the bull catalog');
-    await pressButton('Use the planner and tanks first');
+    await pressButton(page, 'Use the planner and tanks first');
     await openTab('Tanks');
-    await pressButton('Add tank');
+    await pressButton(page, 'Add tank');
     await page.getByLabel('Name', { exact: true }).fill('Barn tank');
-    await pressButton('Save tank');
+    await pressButton(page, 'Save tank');
 
     await expectText('1 tank · 0 straws');
   });
@@ -61,27 +60,29 @@ test('a new user goes through a breeding season', async ({ app, page, server, t 
   });
 
   await test.step('compares three bulls', async () => {
-    await pressButton('Compare');
+    await pressButton(page, 'Compare');
     for (const name of [SIRE.name, ...OTHER_BULL_NAMES]) {
       await getBullRows(page).filter({ hasText: name }).click();
     }
-    await pressButton('Compare 3');
+    await pressButton(page, 'Compare 3');
 
-    await expect(getButton(/^Calving ease direct:.*Daybreak, \+18%, Top 2%, best/)).toBeVisible();
+    await expect(
+      getButton(page, /^Calving ease direct:.*Daybreak, \+18%, Top 2%, best/),
+    ).toBeVisible();
   });
 
   await test.step('makes one a favorite', async () => {
-    await pressButton(`${SIRE.name} ${SIRE.id}`);
-    await pressButton('Add to favorites');
+    await pressButton(page, `${SIRE.name} ${SIRE.id}`);
+    await pressButton(page, 'Add to favorites');
 
-    await expect(getButton('Remove from favorites')).toBeVisible();
+    await expect(getButton(page, 'Remove from favorites')).toBeVisible();
   });
 
   await test.step('asks the local rep about him', async () => {
-    await pressButton('Ask a rep');
+    await pressButton(page, 'Ask a rep');
     await page.getByPlaceholder('Postal code or state').fill('78201');
-    await pressButton(/Javier Ortiz.*Serves 78201/);
-    await pressButton(/^Text$/);
+    await pressButton(page, /Javier Ortiz.*Serves 78201/);
+    await pressButton(page, /^Text$/);
 
     await expect
       .poll(() => app.callFakes(({ links }) => links.getOpenedUrls().map(decodeURIComponent)))
@@ -92,16 +93,16 @@ test('a new user goes through a breeding season', async ({ app, page, server, t 
     await planner.goBack();
     await expect(page.getByRole('heading', { name: 'Find a rep' })).toBeVisible();
     await planner.goBack();
-    await pressButton('Add to tank');
+    await pressButton(page, 'Add to tank');
     await page.getByLabel('Straws', { exact: true }).fill('30');
-    await pressButton('Add to tank');
+    await pressButton(page, 'Add to tank');
 
-    await expect(getButton('30 straws on hand · Barn tank, canister 1')).toBeVisible();
+    await expect(getButton(page, '30 straws on hand · Barn tank, canister 1')).toBeVisible();
   });
 
   await test.step('plans the cows', async () => {
     await planner.openTab();
-    await pressButton('Create a plan');
+    await pressButton(page, 'Create a plan');
     await planner.submitPlan({
       group: 'cows',
       protocolId: 'co-synch-7-day-cows',
@@ -115,7 +116,7 @@ test('a new user goes through a breeding season', async ({ app, page, server, t 
 
   await test.step('plans the heifers', async () => {
     await planner.goBack();
-    await pressButton('New plan');
+    await pressButton(page, 'New plan');
     await planner.submitPlan({
       group: 'heifers',
       protocolId: 'co-synch-7-day-heifers',
@@ -128,15 +129,15 @@ test('a new user goes through a breeding season', async ({ app, page, server, t 
   });
 
   await test.step('checks that the tank covers the heifers', async () => {
-    await pressButton('Add sire');
+    await pressButton(page, 'Add sire');
     await page.getByRole('radio', { name: SIRE.name }).click();
-    await pressButton(/^Save$/);
+    await pressButton(page, /^Save$/);
 
     await expectText('24 needed · 30 on hand');
   });
 
   await test.step('exports the plan to the calendar', async () => {
-    await pressButton('Add to calendar');
+    await pressButton(page, 'Add to calendar');
 
     await expect
       .poll(getEventTimes)
@@ -148,10 +149,10 @@ test('a new user goes through a breeding season', async ({ app, page, server, t 
   });
 
   await test.step('moves the breeding date, and the events follow', async () => {
-    await pressButton('More actions');
-    await pressButton('Edit plan');
+    await pressButton(page, 'More actions');
+    await pressButton(page, 'Edit plan');
     await planner.pickDate('Timed AI date', '2027-04-22');
-    await pressButton('Save plan');
+    await pressButton(page, 'Save plan');
 
     await expect
       .poll(getEventTimes)
@@ -166,10 +167,10 @@ test('a new user goes through a breeding season', async ({ app, page, server, t 
     await page.clock.setSystemTime('2027-04-22T16:00:00-05:00');
     await app.restart();
     await planner.openTab();
-    await pressButton(/^Replacements/);
-    await expect(getButton('Record breeding')).toBeInViewport();
-    await pressButton('Record breeding');
-    await pressButton('Use 24 straws');
+    await pressButton(page, /^Replacements/);
+    await expect(getButton(page, 'Record breeding')).toBeInViewport();
+    await pressButton(page, 'Record breeding');
+    await pressButton(page, 'Use 24 straws');
 
     await expectText('Breeding recorded Apr 22 · 24 straws');
   });
@@ -178,8 +179,8 @@ test('a new user goes through a breeding season', async ({ app, page, server, t 
     await page.clock.setSystemTime('2027-05-02T09:00:00-05:00');
     await app.restart();
     await planner.openTab();
-    await pressButton(/^Replacements/);
-    await pressButton('Gestation calculator');
+    await pressButton(page, /^Replacements/);
+    await pressButton(page, 'Gestation calculator');
 
     await expectText('273 days to go');
     await expectText('Jan 30, 2028');
@@ -188,19 +189,21 @@ test('a new user goes through a breeding season', async ({ app, page, server, t 
   await test.step('takes a catalog update that drops the favorite', async () => {
     await removeBullFromCatalog(server, SIRE.id);
     await app.restart();
-    await pressButton(/^Update$/);
+    await pressButton(page, /^Update$/);
     await expectText('311 bulls');
     await openTab('Favorites');
 
-    await expect(getButton(/Cedar Rim Landmark.*No longer in catalog.*6 straws/)).toBeVisible();
+    await expect(
+      getButton(page, /Cedar Rim Landmark.*No longer in catalog.*6 straws/),
+    ).toBeVisible();
   });
 
   await test.step('restores a backup on a new phone', async () => {
     await openBackupScreen(page, t);
-    const backupText = await readSharedFile(getButton('Save a backup'));
+    const backupText = await readSharedFile(getButton(page, 'Save a backup'));
     await app.reinstall();
-    await chooseFile(getButton('Restore a backup'), backupText);
-    await pressButton('Restore backup');
+    await chooseFile(getButton(page, 'Restore a backup'), backupText);
+    await pressButton(page, 'Restore backup');
     await app.downloadCatalog();
     await openTab('Tanks');
 
@@ -209,12 +212,12 @@ test('a new user goes through a breeding season', async ({ app, page, server, t 
 
   await test.step('finds the favorite, the rep and the plans on the new phone', async () => {
     await openTab('Favorites');
-    await expect(getButton(/Cedar Rim Landmark.*No longer in catalog/)).toBeVisible();
+    await expect(getButton(page, /Cedar Rim Landmark.*No longer in catalog/)).toBeVisible();
     await openTab('More');
-    await expect(getButton('My rep Javier Ortiz')).toBeVisible();
+    await expect(getButton(page, 'My rep Javier Ortiz')).toBeVisible();
     await planner.openTab();
     await expectText('2 plans');
-    await pressButton(/^Replacements/);
+    await pressButton(page, /^Replacements/);
     await expectText('Breeding recorded Apr 22 · 24 straws');
   });
 });

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { storeTanks } from './support/tankData';
 
@@ -8,29 +9,28 @@ test('offline, straws added from a bull are used once, survive a restart and are
   page,
   server,
 }) => {
-  const press = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
   await app.openWithCatalog();
   await server.stop();
   await page.getByPlaceholder('Name, code or reg. no.').fill('99BN305');
   await page.getByText('Río Seco Relámpago').click();
 
-  await press('Add to tank');
-  await press('Add tank');
+  await pressButton(page, 'Add to tank');
+  await pressButton(page, 'Add tank');
   await page.getByLabel('Name', { exact: true }).fill('=Barn');
-  await press('Save tank');
+  await pressButton(page, 'Save tank');
   await page.getByRole('radio', { name: '2' }).click();
-  await press('Add to tank');
-  await press('10 straws on hand · =Barn, canister 2');
-  await press(/^Use straws:/);
+  await pressButton(page, 'Add to tank');
+  await pressButton(page, '10 straws on hand · =Barn, canister 2');
+  await pressButton(page, /^Use straws:/);
   await page.getByLabel('Straws', { exact: true }).fill('3');
   await page.getByRole('button', { name: 'Use 3 straws' }).dblclick();
   await expect(page.getByTestId('line-count')).toHaveText('7');
 
   await app.restart();
   await page.getByRole('tab', { name: 'Tanks' }).click();
-  await press('More actions');
+  await pressButton(page, 'More actions');
   const download = page.waitForEvent('download');
-  await press('Export inventory');
+  await pressButton(page, 'Export inventory');
   const text = await readFile(await (await download).path(), 'utf8');
   expect(text).toMatch(/^\uFEFFTank,Canister,.*\r\n'=Barn,2,,Río Seco Relámpago,99BN305,.*,No,,7$/);
 });

@@ -5,6 +5,7 @@ import { EMPTY_USER_DATA } from '@/src/domain/backup/userData';
 
 import { expect, test } from './support/fixtures';
 import { chooseFile, openBackupScreen, readSampleBackup } from '../e2e/support/backupFiles';
+import { getButton, pressButton } from '../e2e/support/buttons';
 
 const NOW = '2027-04-20T09:00:00-05:00';
 
@@ -44,89 +45,87 @@ function buildPlanFile(): BackupFile {
 }
 
 test('backup and restore', async ({ app, page, t, capture }) => {
-  const getButton = (name: string) => page.getByRole('button', { name }).last();
   await app.open({ now: NOW });
-  await getButton(t('catalog.firstRun.skip')).click();
+  await pressButton(page, t('catalog.firstRun.skip'));
   await openBackupScreen(page, t);
   await capture('never-saved');
 
-  await chooseFile(getButton(t('backup.restore')), '{"format":"sirebook","ver');
+  await chooseFile(getButton(page, t('backup.restore')), '{"format":"sirebook","ver');
   await expect(page.getByText(t('backup.problems.truncated.title'))).toBeVisible();
   await capture('truncated-file');
-  await chooseFile(getButton(t('backup.chooseAnother')), '{"format":"sirebook","version":9}');
+  await chooseFile(getButton(page, t('backup.chooseAnother')), '{"format":"sirebook","version":9}');
   await expect(page.getByText(t('backup.problems.newerFormat.title'))).toBeVisible();
   await capture('newer-file');
 
-  await chooseFile(getButton(t('backup.chooseAnother')), readSampleBackup());
-  await expect(getButton(t('backup.actions.import.all'))).toBeVisible();
+  await chooseFile(getButton(page, t('backup.chooseAnother')), readSampleBackup());
+  await expect(getButton(page, t('backup.actions.import.all'))).toBeVisible();
   await capture('restore-preview');
-  await getButton(t('backup.actions.import.all')).click();
-  await getButton(t('backup.save')).click();
-  await expect(getButton(t('backup.saved.confirm'))).toBeVisible();
+  await pressButton(page, t('backup.actions.import.all'));
+  await pressButton(page, t('backup.save'));
+  await expect(getButton(page, t('backup.saved.confirm'))).toBeVisible();
   await capture('save-confirmation');
-  await getButton(t('backup.saved.confirm')).click();
+  await pressButton(page, t('backup.saved.confirm'));
   await capture('saved');
 
-  await chooseFile(getButton(t('backup.restore')), readSampleBackup());
+  await chooseFile(getButton(page, t('backup.restore')), readSampleBackup());
   await expect(page.getByText(t('backup.noChanges.title'))).toBeVisible();
   await capture('no-changes');
-  await getButton(t('common.done')).click();
-  await getButton(t('backup.actions.undo.all')).click();
+  await pressButton(page, t('common.done'));
+  await pressButton(page, t('backup.actions.undo.all'));
   await expect(page.getByText(t('backup.effects.undo'))).toBeVisible();
   await capture('undo-preview');
 });
 
 test('sires and transfer', async ({ app, page, t, capture }) => {
-  const getButton = (name: string | RegExp) => page.getByRole('button', { name }).last();
   await app.openWithCatalog({ now: NOW });
   await openBackupScreen(page, t);
-  await chooseFile(getButton(t('backup.restore')), readSampleBackup());
-  await getButton(t('backup.actions.import.all')).click();
+  await chooseFile(getButton(page, t('backup.restore')), readSampleBackup());
+  await pressButton(page, t('backup.actions.import.all'));
   await expect(page.getByText(t('backup.applied.all'))).toBeVisible();
   await page.clock.fastForward(10_000);
 
   await page.getByRole('tab', { name: t('common.tabs.planner') }).click();
   await capture('planner');
-  await getButton(/^Spring cows/).click();
-  await getButton(t('breeding.record')).scrollIntoViewIfNeeded();
+  await pressButton(page, /^Spring cows/);
+  await getButton(page, t('breeding.record')).scrollIntoViewIfNeeded();
   await capture('sires');
-  await getButton(t('breeding.addSire')).click();
+  await pressButton(page, t('breeding.addSire'));
   await capture('sire-sheet');
-  await getButton(t('common.close')).click();
-  await getButton(t('breeding.record')).click();
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('breeding.record'));
   await capture('record-breeding');
-  await getButton(t('breeding.confirm', { count: 36 })).click();
-  await getButton(t('breeding.repeat.confirm')).scrollIntoViewIfNeeded();
+  await pressButton(page, t('breeding.confirm', { count: 36 }));
+  await getButton(page, t('breeding.repeat.confirm')).scrollIntoViewIfNeeded();
   await capture('recorded');
   await page.clock.fastForward(10_000);
-  await getButton(t('breeding.repeat.confirm')).click();
+  await pressButton(page, t('breeding.repeat.confirm'));
   await expect(page.getByText(t('breeding.repeat.title'))).toBeVisible();
   await capture('record-again');
-  await getButton(t('common.cancel')).click();
-  await getButton(t('common.back')).click();
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('common.back'));
 
-  await getButton(/^Vacas de otoño/).click();
-  await getButton(t('breeding.repeat.confirm')).click();
+  await pressButton(page, /^Vacas de otoño/);
+  await pressButton(page, t('breeding.repeat.confirm'));
   await expect(page.getByText(t('breeding.repeat.title'))).toBeVisible();
-  await getButton(t('breeding.repeat.confirm')).click();
+  await pressButton(page, t('breeding.repeat.confirm'));
   await expect(page.getByText(t('breeding.noStraws'))).toBeVisible();
   await capture('record-without-straws');
-  await getButton(t('common.back')).click();
-  await getButton(/Peñón/).click();
+  await pressButton(page, t('common.back'));
+  await pressButton(page, /Peñón/);
   await capture('edit-sire');
-  await getButton(t('breeding.form.remove')).click();
+  await pressButton(page, t('breeding.form.remove'));
   await page.getByText(t('breeding.noSires')).scrollIntoViewIfNeeded();
   await capture('no-sires');
-  await getButton(t('common.back')).click();
+  await pressButton(page, t('common.back'));
 
-  await chooseFile(getButton(t('backup.importPlan')), buildPlanFile());
-  await expect(getButton(t('backup.actions.import.plan'))).toBeVisible();
+  await chooseFile(getButton(page, t('backup.importPlan')), buildPlanFile());
+  await expect(getButton(page, t('backup.actions.import.plan'))).toBeVisible();
   await capture('plan-preview');
-  await getButton(t('common.back')).click();
+  await pressButton(page, t('common.back'));
 
-  await chooseFile(getButton(t('backup.importPlan')), buildTankFile());
-  await expect(getButton(t('backup.actions.import.tank'))).toBeVisible();
+  await chooseFile(getButton(page, t('backup.importPlan')), buildTankFile());
+  await expect(getButton(page, t('backup.actions.import.tank'))).toBeVisible();
   await capture('tank-preview');
-  await getButton(t('backup.actions.import.tank')).click();
+  await pressButton(page, t('backup.actions.import.tank'));
   await capture('recount-missing');
 });

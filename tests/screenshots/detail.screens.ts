@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { clickButton, FEATURED_BULL, getBullRows, pressBull } from '../e2e/support/bullActions';
+import { FEATURED_BULL, getBullRows, pressBull } from '../e2e/support/bullActions';
+import { pressExactButton } from '../e2e/support/buttons';
 import { storeTanks } from '../e2e/support/tankData';
 
 const NOTE = 'First-calf heifers, spring group';
@@ -15,20 +16,20 @@ test('favorites', async ({ app, page, t, capture, server }) => {
   await storeTanks(app, [{ name: 'Barn tank', lines: [line] }]);
   await openTab('favorites');
   await capture('favorites-empty');
-  await clickButton(page, t('favorites.empty.action'));
+  await pressExactButton(page, t('favorites.empty.action'));
 
   for (const name of ['Red Fork Stockman', 'White Butte Ledger', FEATURED_BULL]) {
     await pressBull(page, t, name);
-    await clickButton(page, t('favorites.add'));
+    await pressExactButton(page, t('favorites.add'));
     if (name !== 'Red Fork Stockman') {
       await page.getByRole('button', { name: t('favorites.note.add') }).click();
       await page.getByPlaceholder(t('favorites.note.placeholder')).fill(NOTE);
       if (name === FEATURED_BULL) await capture('note-sheet');
-      await clickButton(page, t('common.save'));
+      await pressExactButton(page, t('common.save'));
       await expect(page.getByRole('button', { name: t('common.save') })).toBeHidden();
     }
     if (name === FEATURED_BULL) await capture('detail-favorite');
-    await clickButton(page, t('common.back'));
+    await pressExactButton(page, t('common.back'));
   }
 
   const { version, catalog } = await server.adminClient.getCurrentCatalog();
@@ -41,8 +42,8 @@ test('favorites', async ({ app, page, t, capture, server }) => {
     version,
   );
   await app.restart();
-  await clickButton(page, t('catalog.update'));
-  await clickButton(page, t('common.close'));
+  await pressExactButton(page, t('catalog.update'));
+  await pressExactButton(page, t('common.close'));
   await openTab('favorites');
   await page.getByRole('button', { name: t('bulls.sort.title') }).click();
   await page.getByRole('radio', { name: /WW$/ }).first().click();
@@ -50,7 +51,7 @@ test('favorites', async ({ app, page, t, capture, server }) => {
 
   await page.getByText(t('bulls.notInCatalog')).click();
   await capture('detail-not-in-catalog');
-  await clickButton(page, t('favorites.remove'));
+  await pressExactButton(page, t('favorites.remove'));
   await capture('remove-favorite');
 });
 
@@ -62,18 +63,18 @@ test('detail', async ({ app, page, t, capture, server }) => {
   await capture('detail-traits');
   await page.getByTestId('trait-BW').click();
   await capture('trait-sheet');
-  await clickButton(page, t('common.close'));
+  await pressExactButton(page, t('common.close'));
   await scrollToTop(page.getByRole('heading', { name: t('media.videos') }));
   await capture('detail-media');
 
   await page.getByText(t('media.tapToPlay')).click();
   await capture('video');
-  await clickButton(page, t('common.back'));
-  await clickButton(page, t('media.photo', { position: 1, total: 4 }));
+  await pressExactButton(page, t('common.back'));
+  await pressExactButton(page, t('media.photo', { position: 1, total: 4 }));
   await capture('photo-viewer');
-  await clickButton(page, t('common.back'));
+  await pressExactButton(page, t('common.back'));
 
-  await clickButton(page, t('bulls.detail.share'));
+  await pressExactButton(page, t('bulls.detail.share'));
   await capture('share-sheet');
   await page.route(`${server.url}/media/*.mp4`, () => undefined);
   await page
@@ -91,13 +92,13 @@ test('without a connection', async ({ app, page, t, capture, server }) => {
   await capture('video-failed');
   await app.setNetworkState('offline');
   await capture('video-offline');
-  await clickButton(page, t('common.back'));
+  await pressExactButton(page, t('common.back'));
   await scrollToTop(page.getByRole('heading', { name: t('media.videos') }));
   await capture('detail-media-offline');
-  await clickButton(page, t('media.photo', { position: 2, total: 4 }));
+  await pressExactButton(page, t('media.photo', { position: 2, total: 4 }));
   await capture('photo-viewer-offline');
-  await clickButton(page, t('common.back'));
-  await clickButton(page, t('favorites.add'));
+  await pressExactButton(page, t('common.back'));
+  await pressExactButton(page, t('favorites.add'));
   await scrollToTop(
     page.getByRole('button', { name: t('media.photo', { position: 1, total: 4 }) }),
   );
@@ -110,31 +111,31 @@ test('without a connection', async ({ app, page, t, capture, server }) => {
   await app.setNetworkState('metered');
   await capture('pictures-missing');
   await page.route(`${server.url}/media/*`, () => undefined);
-  await clickButton(page, t('media.offline.download'));
+  await pressExactButton(page, t('media.offline.download'));
   await page.getByRole('button', { name: t('common.cancel') }).scrollIntoViewIfNeeded();
   await capture('pictures-downloading');
 });
 
 test('compare', async ({ app, page, t, capture }) => {
   await app.openWithCatalog();
-  await clickButton(page, t('compare.title'));
+  await pressExactButton(page, t('compare.title'));
   await capture('select-none');
   await page.getByPlaceholder(t('bulls.searchPlaceholder')).fill('99AN1');
   for (const index of [0, 1, 2]) await getBullRows(page).nth(index).click();
   await capture('select-three');
-  await clickButton(page, t('compare.open', { count: 3 }));
+  await pressExactButton(page, t('compare.open', { count: 3 }));
   await capture('compare-three');
 
-  await clickButton(page, t('compare.add'));
+  await pressExactButton(page, t('compare.add'));
   await page.getByPlaceholder(t('bulls.searchPlaceholder')).last().fill('Sandhill Advance 40K');
   await getBullRows(page).last().click();
   await capture('compare-mixed-breeds');
   await scrollToTop(page.getByRole('heading', { name: t('bulls.groups.carcass') }));
   await capture('compare-scrolled');
 
-  await clickButton(page, t('common.back'));
+  await pressExactButton(page, t('common.back'));
   await pressBull(page, t, 'Red Fork Stockman');
-  await clickButton(page, t('compare.title'));
+  await pressExactButton(page, t('compare.title'));
   await capture('compare-replace');
   await page.getByRole('button', { name: 'Sandhill Advance 40K' }).click();
   const removeButton = page.getByRole('button', { name: t('compare.remove', { name: '' }) });

@@ -1,10 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from './support/fixtures';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).last().click();
-}
+import { pressButton } from '../e2e/support/buttons';
 
 test('news', async ({ app, page, t, capture, server }) => {
   await app.openWithCatalog();

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { pressButton, pressExactButton } from '../e2e/support/buttons';
 import { storeTanks, type TankInput } from '../e2e/support/tankData';
 
 const NOW = '2027-04-20T09:00:00-05:00';
@@ -33,43 +34,39 @@ const TANKS: TankInput[] = [
 ];
 
 test('first tank', async ({ app, page, t, capture }) => {
-  const press = (name: string) => page.getByRole('button', { name }).last().click();
   await app.openWithCatalog({ now: NOW });
   await page.getByRole('tab', { name: t('common.tabs.tanks') }).click();
   await capture('empty');
 
-  await press(t('tanks.addTank'));
-  await press(t('tanks.tankForm.submit'));
+  await pressButton(page, t('tanks.addTank'));
+  await pressButton(page, t('tanks.tankForm.submit'));
   await capture('tank-form-error');
   await page.getByLabel(t('tanks.tankForm.name')).last().fill('Barn tank');
-  await press(t('tanks.tankForm.submit'));
-  await press('Barn tank');
+  await pressButton(page, t('tanks.tankForm.submit'));
+  await pressButton(page, 'Barn tank');
   await capture('tank-empty');
 
-  await press(t('tanks.nitrogen.notLogged'));
+  await pressButton(page, t('tanks.nitrogen.notLogged'));
   await app.callFakes((fakes) => fakes.reminders.setPermission('denied'));
   await page.getByRole('switch').click();
   await capture('nitrogen-empty-denied');
-  await press(t('common.back'));
-  await press(t('common.moreActions'));
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('common.moreActions'));
   await page.getByRole('button', { name: t('tanks.history.title'), exact: true }).click();
   await capture('history-empty');
 
-  await press(t('tanks.detail.addFirst'));
-  await press(t('tanks.lineForm.submit'));
+  await pressButton(page, t('tanks.detail.addFirst'));
+  await pressButton(page, t('tanks.lineForm.submit'));
   await page.getByRole('radio', { name: '8' }).click();
   await capture('line-form-error');
   await page.getByRole('button', { name: t('tanks.fields.bull'), exact: true }).click();
   await page.getByPlaceholder(t('bulls.searchPlaceholder')).last().fill('Cedar Rim L');
   await capture('bull-picker');
-  await press('Cedar Rim Landmark');
+  await pressButton(page, 'Cedar Rim Landmark');
   await capture('line-form');
 });
 
 test('changes', async ({ app, page, t, capture }) => {
-  const press = (name: string) => page.getByRole('button', { name }).last().click();
-  const pressExact = (name: string) =>
-    page.getByRole('button', { name, exact: true }).last().click();
   const countInput = page.getByLabel(t('tanks.fields.straws'), { exact: true });
   async function enterCount(text: string) {
     // The click waits for the sheet to stop; focusing earlier would scroll the page behind it.
@@ -81,56 +78,55 @@ test('changes', async ({ app, page, t, capture }) => {
   await app.openWithCatalog({ now: NOW });
   await storeTanks(app, TANKS);
   await page.getByRole('tab', { name: t('common.tabs.tanks') }).click();
-  await press('Barn tank');
+  await pressButton(page, 'Barn tank');
   await capture('tank');
 
-  await press(t('tanks.use.fromLine', { line: ADVANCE.bullLabel }));
+  await pressButton(page, t('tanks.use.fromLine', { line: ADVANCE.bullLabel }));
   await enterCount('12');
   await capture('use-refused');
   await enterCount('3');
   await page.getByLabel(t('tanks.use.note')).fill('214, 309, 417');
   await capture('use');
-  await press(t('tanks.use.submit', { count: 3 }));
+  await pressButton(page, t('tanks.use.submit', { count: 3 }));
   await capture('used');
-  await press(t('common.close'));
+  await pressButton(page, t('common.close'));
 
   await openLineMenu();
   await capture('line-menu');
-  await pressExact(t('tanks.move.title'));
+  await pressExactButton(page, t('tanks.move.title'));
   await enterCount('4');
   await page.getByRole('radio', { name: 'Truck tank' }).click();
   await capture('move');
-  await press(t('tanks.move.submit', { count: 4 }));
+  await pressButton(page, t('tanks.move.submit', { count: 4 }));
   await expect(countInput).toBeHidden();
-  await press(t('common.close'));
+  await pressButton(page, t('common.close'));
   await openLineMenu();
-  await pressExact(t('tanks.recount.title'));
+  await pressExactButton(page, t('tanks.recount.title'));
   await enterCount('19');
   await capture('recount');
-  await press(t('tanks.recount.submit', { count: 19 }));
-  await press(t('common.undo'));
+  await pressButton(page, t('tanks.recount.submit', { count: 19 }));
+  await pressButton(page, t('common.undo'));
   await expect(page.getByText(t('tanks.history.undoneNotice')).first()).toBeVisible();
-  await press(t('common.close'));
+  await pressButton(page, t('common.close'));
   await openLineMenu();
-  await pressExact(t('tanks.remove.title'));
+  await pressExactButton(page, t('tanks.remove.title'));
   await capture('remove');
-  await press(t('common.close'));
+  await pressButton(page, t('common.close'));
 
-  await press(`${t('tanks.location.canister', { canister: 5 })} ·`);
+  await pressButton(page, `${t('tanks.location.canister', { canister: 5 })} ·`);
   await capture('tank-scrolled');
-  await press(t('common.moreActions'));
+  await pressButton(page, t('common.moreActions'));
   await capture('tank-menu');
-  await press(t('tanks.deleteTank.action'));
+  await pressButton(page, t('tanks.deleteTank.action'));
   await capture('delete-tank');
-  await press(t('common.cancel'));
-  await pressExact(t('tanks.history.title'));
+  await pressButton(page, t('common.cancel'));
+  await pressExactButton(page, t('tanks.history.title'));
   await capture('history');
-  await press(t('tanks.history.undoLatest'));
+  await pressButton(page, t('tanks.history.undoLatest'));
   await capture('history-undo');
 });
 
 test('overview and nitrogen', async ({ app, page, t, capture }) => {
-  const press = (name: string) => page.getByRole('button', { name }).last().click();
   await app.openWithCatalog({ now: NOW });
   await storeTanks(app, TANKS);
   await page.getByRole('tab', { name: t('common.tabs.tanks') }).click();
@@ -141,46 +137,45 @@ test('overview and nitrogen', async ({ app, page, t, capture }) => {
   await capture('search');
   await searchField.fill('zzz');
   await capture('search-no-matches');
-  await press(t('tanks.search.showAll'));
+  await pressButton(page, t('tanks.search.showAll'));
 
-  await press('Truck tank');
+  await pressButton(page, 'Truck tank');
   await capture('tank-overdue');
   await page
     .getByText(t('tanks.nitrogen.overdueBy', { count: 4 }))
     .last()
     .click();
   await capture('nitrogen-overdue');
-  await press(t('tanks.nitrogen.logFill'));
+  await pressButton(page, t('tanks.nitrogen.logFill'));
   await capture('log-fill');
-  await press(t('tanks.nitrogen.saveFill'));
+  await pressButton(page, t('tanks.nitrogen.saveFill'));
   await page.getByRole('switch').click();
   await capture('nitrogen');
 
   await page.getByRole('tab', { name: t('common.tabs.bulls') }).click();
   await page.getByPlaceholder(t('bulls.searchPlaceholder')).fill(LANDMARK.bullId);
   await page.getByTestId('bull-name').first().click();
-  await press(`${t('tanks.strawsOnHand', { count: 32 })} · Barn tank`);
+  await pressButton(page, `${t('tanks.strawsOnHand', { count: 32 })} · Barn tank`);
   await capture('on-hand-locations');
 });
 
 test('editing and failures', async ({ app, page, t, capture }) => {
-  const press = (name: string) => page.getByRole('button', { name }).last().click();
   await app.openWithCatalog({ now: NOW });
   await storeTanks(app, TANKS);
   await page.getByRole('tab', { name: t('common.tabs.tanks') }).click();
-  await press('Barn tank');
-  await press(t('common.moreActions'));
-  await press(t('tanks.tankForm.editTitle'));
+  await pressButton(page, 'Barn tank');
+  await pressButton(page, t('common.moreActions'));
+  await pressButton(page, t('tanks.tankForm.editTitle'));
   await capture('edit-tank');
-  await press(t('common.back'));
+  await pressButton(page, t('common.back'));
 
   await app.callFakes(async (fakes) => {
     const connection = await fakes.database.open('user.db');
     await connection.execute(`CREATE TRIGGER fault BEFORE INSERT ON inventory_history
       BEGIN SELECT RAISE(ABORT, 'disk I/O error'); END`);
   });
-  await press(t('tanks.use.fromLine', { line: ADVANCE.bullLabel }));
-  await press(t('tanks.use.submit', { count: 1 }));
+  await pressButton(page, t('tanks.use.fromLine', { line: ADVANCE.bullLabel }));
+  await pressButton(page, t('tanks.use.submit', { count: 1 }));
   await expect(page.getByText(t('common.errors.actionFailed')).first()).toBeVisible();
   await capture('save-failed');
 

@@ -89,6 +89,11 @@ export async function openTab(name: TabName) {
   fireEvent.press(await screen.findByTestId(`tab-${name}`));
 }
 
+export async function openSettings() {
+  await openTab('more');
+  await pressButton(/^Settings/);
+}
+
 type Element = ReturnType<typeof screen.getByTestId>;
 
 function getListCellTop(element: Element | null): number {

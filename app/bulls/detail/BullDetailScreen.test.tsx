@@ -6,7 +6,7 @@ import { buildCatalog, SAMPLE_BULLS } from '@/tests/factories/catalog';
 import { buildFavorite, storeFavorites } from '@/tests/factories/favorite';
 import { storeTank } from '@/tests/factories/tanks';
 import { startMediaServer } from '@/tests/support/mediaServer';
-import { openTab, pressButton, renderApp } from '@/tests/support/renderApp';
+import { openSettings, pressButton, renderApp } from '@/tests/support/renderApp';
 
 async function openBull({ networkState = 'metered', videoName = 'walk.mp4', prepare } = {}) {
   const getMediaUrl = await startMediaServer();
@@ -30,11 +30,6 @@ async function openBull({ networkState = 'metered', videoName = 'walk.mp4', prep
 
 function waitForPictureCount(files, expectedCount) {
   return waitFor(async () => expect(await files.listFiles('pictures')).toHaveLength(expectedCount));
-}
-
-async function openSettings() {
-  await openTab('more');
-  await pressButton(/Settings/);
 }
 
 describe('traits', () => {

@@ -12,6 +12,7 @@ import type { CatalogBull } from '@/src/domain/catalog';
 import { getTraitAbbreviation } from '@/src/domain/traits';
 import { useFormatter } from '@/src/hooks/formatter';
 import { useTraitFormatter } from '@/src/hooks/traitFormatter';
+import { joinDetails } from '@/src/i18n/joinDetails';
 
 const DIRECTION_ICONS = {
   higherIsBetter: 'arrow-up',
@@ -45,7 +46,7 @@ export function TraitSheet({ traitDef, bull, onClose }: TraitSheetProps): ReactE
   return (
     <AppSheet
       title={getLabel(traitDef)}
-      subtitle={[getTraitAbbreviation(traitDef), getUnit(traitDef)].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([getTraitAbbreviation(traitDef), getUnit(traitDef)])}
       onClose={onClose}
     >
       {descriptions && <AppText>{getLocalizedText(descriptions, language)}</AppText>}

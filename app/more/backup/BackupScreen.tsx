@@ -13,6 +13,7 @@ import type { ImportRecord } from '@/src/domain/backup/undo';
 import { useSaveBackup } from '@/src/hooks/backupExport';
 import { useLastImport } from '@/src/hooks/backupImport';
 import { useFormatter } from '@/src/hooks/formatter';
+import { joinDetails } from '@/src/i18n/joinDetails';
 
 import { LastBackupCard } from './LastBackupCard';
 import { useOpenImport } from './useOpenImport';
@@ -74,7 +75,7 @@ function UndoItem({ record }: { record: ImportRecord }): ReactElement {
     <ListItem
       icon={action}
       title={t(`backup.actions.${action}.${record.scope.kind}`)}
-      subtitle={[record.name, time].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([record.name, time])}
       onPress={() => navigation.navigate('Import', { record })}
     />
   );

@@ -8,9 +8,9 @@ import { createRowStyle } from '@/components/rowStyle';
 import { Section } from '@/components/Section';
 import { StatusBadge } from '@/components/StatusBadge';
 import { createThemedStyles } from '@/src/hooks/theme';
+import { joinDetails } from '@/src/i18n/joinDetails';
 
 import type { ChangeGroup, ItemChange } from './changeGroups';
-import { joinDetails } from '../../tanks/descriptions';
 
 const INITIAL_ROW_COUNT = 6;
 const ROWS_PER_PAGE = 30;

@@ -9,8 +9,9 @@ import type { ImportPreview } from '@/src/domain/backup/preview';
 import type { UserData } from '@/src/domain/backup/userData';
 import { MAX_STRAW_COUNT } from '@/src/domain/tanks/entities';
 import { useFormatter } from '@/src/hooks/formatter';
+import { joinDetails } from '@/src/i18n/joinDetails';
 
-import { describeLine, joinDetails } from '../../tanks/descriptions';
+import { describeLine } from '../../tanks/descriptions';
 
 interface RecountFieldsProps {
   preview: ImportPreview;

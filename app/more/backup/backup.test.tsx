@@ -39,7 +39,7 @@ async function exportFullBackup() {
 }
 
 describe('saving', () => {
-  it('shares a file and shows its date once the user confirms', async () => {
+  test('shares a file and shows its date once the user confirms', async () => {
     const { services } = await renderBackupScreen(({ userDatabase }) => storeTank(userDatabase));
 
     await pressButton('Save a backup');
@@ -51,7 +51,7 @@ describe('saving', () => {
     );
   });
 
-  it('records no date when the user did not save the file', async () => {
+  test('records no date when the user did not save the file', async () => {
     const { userDatabase } = await renderBackupScreen();
 
     await pressButton('Save a backup');
@@ -63,7 +63,7 @@ describe('saving', () => {
     expect(await lastBackupAtEntry.read(userDatabase)).toBeNull();
   });
 
-  it('shares no backup that is too large to restore', async () => {
+  test('shares no backup that is too large to restore', async () => {
     const { services } = await renderBackupScreen(({ userDatabase }) =>
       userDatabase.run("INSERT INTO favorites VALUES ('b1', hex(zeroblob(?)), '', '', '')", [
         MAX_FILE_BYTE_COUNT / 2,
@@ -80,7 +80,7 @@ describe('saving', () => {
 });
 
 describe('restoring', () => {
-  it('previews, restores, and undoes after a restart', async () => {
+  test('previews, restores, and undoes after a restart', async () => {
     const { phone, pickFile, restartApp } = await renderBackupScreen();
     await pickFile(await exportFullBackup());
     expect(await screen.findByText('39 straws')).toBeOnTheScreen();
@@ -98,7 +98,7 @@ describe('restoring', () => {
     expect(await phone.readData()).toEqual(EMPTY_USER_DATA);
   });
 
-  it('offers the undo in its notice', async () => {
+  test('offers the undo in its notice', async () => {
     const { pickFile } = await renderBackupScreen();
     await pickFile(await exportFullBackup());
     await pressButton('Restore backup');
@@ -108,7 +108,7 @@ describe('restoring', () => {
     expect(await screen.findByText(/^This takes back what the file changed/)).toBeOnTheScreen();
   });
 
-  it('deletes the calendar events of a plan that the restore removes', async () => {
+  test('deletes the calendar events of a plan that the restore removes', async () => {
     const { services, pickFile } = await renderBackupScreen(
       async ({ userDatabase, services: { calendar } }) => {
         const plan = buildPlan();
@@ -136,7 +136,7 @@ describe('restoring', () => {
     await waitFor(() => expect(services.calendar.getEvents()).toEqual([]));
   });
 
-  it('schedules the reminders of a restored plan', async () => {
+  test('schedules the reminders of a restored plan', async () => {
     const sender = await openPhone();
     await upsertPlan(sender.database, buildPlan({ hasReminders: true }));
     const { services, pickFile } = await renderBackupScreen(({ services: { reminders } }) =>
@@ -149,7 +149,7 @@ describe('restoring', () => {
     await waitFor(() => expect(services.reminders.getReminders('plan')).not.toEqual([]));
   });
 
-  it('reports a full disk and keeps the preview open', async () => {
+  test('reports a full disk and keeps the preview open', async () => {
     const { phone, pickFile } = await renderBackupScreen(({ userDatabase }) =>
       userDatabase.execute(
         "CREATE TRIGGER fail BEFORE INSERT ON nitrogen_fills BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END",
@@ -164,7 +164,7 @@ describe('restoring', () => {
     expect(await phone.readData()).toEqual(EMPTY_USER_DATA);
   });
 
-  it('names the cause of each bad file', async () => {
+  test('names the cause of each bad file', async () => {
     const { services, pickFile } = await renderBackupScreen();
     await pickFile('{"format":"sirebook","version":1,"sco');
     expect(await screen.findByText('This file is incomplete')).toBeOnTheScreen();
@@ -182,7 +182,7 @@ describe('restoring', () => {
 });
 
 describe('importing', () => {
-  it('asks before replacing a plan that changed later on this phone', async () => {
+  test('asks before replacing a plan that changed later on this phone', async () => {
     const sender = await openPhone();
     const plan = buildPlan();
     await upsertPlan(sender.database, plan);
@@ -200,7 +200,7 @@ describe('importing', () => {
     expect((await phone.readData()).plans).toMatchObject([{ headCount: 80 }]);
   });
 
-  it('requires a recount when both phones together used more than the line had', async () => {
+  test('requires a recount when both phones together used more than the line had', async () => {
     const sender = await openPhone();
     const { tankId, lineIds } = await storeTank(sender.database, {}, [{ straws: 10 }]);
     const lineId = lineIds[0]!;

@@ -15,7 +15,7 @@ async function describeChanges(phone: Phone, fileText: string) {
   );
 }
 
-it('lists only what a restore changes, removals first', async () => {
+test('lists only what a restore changes, removals first', async () => {
   const phone = await openPhone();
   const { landmarkLineId } = await storeEveryKindOfData(phone.database);
   const fileText = await phone.exportFile();
@@ -28,7 +28,7 @@ it('lists only what a restore changes, removals first', async () => {
   ]);
 });
 
-it('lists the lines and history that a tank import changes', async () => {
+test('lists the lines and history that a tank import changes', async () => {
   const [phone, sender] = [await openPhone(), await openPhone()];
   const { tankId, lineIds } = await storeTank(phone.database, {}, [{}, { cane: 'B' }]);
   await sender.importFile(await phone.exportFile());

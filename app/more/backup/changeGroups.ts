@@ -1,10 +1,10 @@
 import type { UserDataDiff } from '@/src/domain/backup/diff';
 import type { ImportPreview } from '@/src/domain/backup/preview';
 import { COLLECTIONS, getRecordKey } from '@/src/domain/backup/userData';
+import { joinDetails } from '@/src/i18n/joinDetails';
 import type { PlanText } from '@/src/i18n/planText';
 
 import { ITEM_LISTERS, type PreviewItem } from './previewItems';
-import { joinDetails } from '../../tanks/descriptions';
 
 export interface ItemChange extends PreviewItem {
   type: 'removed' | 'changed' | 'added';

@@ -8,7 +8,8 @@ import { NoticeBar } from '@/components/NoticeBar';
 import { SelectField } from '@/components/SelectField';
 import { TextField } from '@/components/TextField';
 import type { Bull } from '@/contract/catalog';
-import { getSireGestation, MAX_GESTATION_DAYS, MIN_GESTATION_DAYS } from '@/src/domain/gestation';
+import { MAX_GESTATION_DAYS, MIN_GESTATION_DAYS } from '@/contract/gestation';
+import { getSireGestation } from '@/src/domain/gestation';
 
 const ACCEPTED_RANGE = { min: MIN_GESTATION_DAYS, max: MAX_GESTATION_DAYS };
 

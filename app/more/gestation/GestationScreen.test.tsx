@@ -22,7 +22,7 @@ beforeEach(async () => {
   await pressButton('Gestation calculator');
 });
 
-it.each([
+test.each([
   [-283, 'Due today'],
   [-286, '3 days overdue'],
 ])('describes a breeding %i days from today as %p', async (dayCount, expectedText) => {
@@ -31,7 +31,7 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it('shows the whole season for a second date', async () => {
+test('shows the whole season for a second date', async () => {
   await pickDate('Breeding date', '2023-05-15');
 
   await pickDate('Second breeding date (optional)', '2023-07-14');
@@ -39,13 +39,13 @@ it('shows the whole season for a second date', async () => {
   expect(screen.getByText('Feb 8 to May 6')).toBeOnTheScreen();
 });
 
-it('shows a field error for a gestation length out of range', async () => {
+test('shows a field error for a gestation length out of range', async () => {
   await enterText('Gestation days', '300');
 
   expect(screen.getByText('Enter 270 to 295 days.')).toBeOnTheScreen();
 });
 
-it('takes the gestation length of the chosen bull', async () => {
+test('takes the gestation length of the chosen bull', async () => {
   await pressButton('Bull');
 
   await pressButton(/Cedar Rim Landmark/);
@@ -53,7 +53,7 @@ it('takes the gestation length of the chosen bull', async () => {
   expect(screen.getByLabelText('Gestation days')).toHaveDisplayValue('279');
 });
 
-it('offers a favorite first', async () => {
+test('offers a favorite first', async () => {
   await openTab('bulls');
   await pressButton(/Sandhill Advance/);
   await pressButton('Add to favorites');
@@ -65,7 +65,7 @@ it('offers a favorite first', async () => {
   await waitFor(() => expect(getListedBullNames()[0]).toBe('Sandhill Advance 40K'));
 });
 
-it('says so when the chosen bull has no gestation length', async () => {
+test('says so when the chosen bull has no gestation length', async () => {
   await pressButton('Bull');
 
   await pressButton(/Basalt Creek Anvil/);
@@ -73,7 +73,7 @@ it('says so when the chosen bull has no gestation length', async () => {
   expect(screen.getByText(/no gestation length for Basalt Creek Anvil, so 283/)).toBeOnTheScreen();
 });
 
-it('works backward from a target calving date', async () => {
+test('works backward from a target calving date', async () => {
   await pressOption('From calving');
 
   await pickDate('Target calving date', '2024-02-22');

@@ -9,6 +9,7 @@ import type { GestationForm, Pregnancy } from '@/src/domain/gestationForm';
 import { parseLocalTime } from '@/src/domain/localTime';
 import { useFormatter } from '@/src/hooks/formatter';
 import { createThemedStyles } from '@/src/hooks/theme';
+import { joinDetails } from '@/src/i18n/joinDetails';
 
 import { PregnancyBar } from './PregnancyBar';
 
@@ -84,7 +85,7 @@ function ResultDate({ date, note }: { date: string; note?: string }): ReactEleme
     <>
       <AppText variant="result">{formatDate(parseLocalTime(date))}</AppText>
       <AppText variant="detail" color="secondary">
-        {[formatWeekday(parseLocalTime(date)), note].filter(Boolean).join(' · ')}
+        {joinDetails([formatWeekday(parseLocalTime(date)), note])}
       </AppText>
     </>
   );

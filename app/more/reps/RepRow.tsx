@@ -12,6 +12,7 @@ import type { RepResult } from '@/src/domain/repSearch';
 import { useFormatter } from '@/src/hooks/formatter';
 import { useSettings } from '@/src/hooks/settings';
 import { createThemedStyles } from '@/src/hooks/theme';
+import { joinDetails } from '@/src/i18n/joinDetails';
 
 import { RepAvatar } from './RepAvatar';
 
@@ -23,7 +24,7 @@ interface RepRowProps extends RepResult {
 export function RepRow({ rep, relation, isChosen, onPress }: RepRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const subtitle = [isChosen && t('reps.myRep'), rep.territory].filter(Boolean).join(' · ');
+  const subtitle = joinDetails([isChosen && t('reps.myRep'), rep.territory]);
   return (
     <Touchable onPress={() => onPress(rep.id)} style={styles.row}>
       <RepAvatar name={rep.name} isFilled={isChosen} />

@@ -2,12 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { FAKE_PUSH_TOKEN } from '@/dev/fakes/push';
-import { openTab, pressButton, renderApp, returnToForeground } from '@/tests/support/renderApp';
-
-async function openSettings() {
-  await openTab('more');
-  await pressButton('Settings');
-}
+import {
+  openSettings,
+  pressButton,
+  renderApp,
+  returnToForeground,
+} from '@/tests/support/renderApp';
 
 test('permission and registration wait for the first download', async () => {
   const { services, server } = await renderApp({ state: 'skipped' });

@@ -5,9 +5,8 @@ import { NoticeBar } from '@/components/NoticeBar';
 import type { ListedBreeding } from '@/src/domain/breeding';
 import { useUndoBreeding } from '@/src/hooks/breeding';
 import { useFormatter } from '@/src/hooks/formatter';
+import { joinDetails } from '@/src/i18n/joinDetails';
 import { requestConfirmation } from '@/src/stores/confirmation';
-
-import { joinDetails } from '../../tanks/descriptions';
 
 export function BreedingNotice({ breeding }: { breeding: ListedBreeding }): ReactElement {
   const { t } = useTranslation();

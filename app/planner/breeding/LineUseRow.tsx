@@ -6,9 +6,10 @@ import { SPACE } from '@/constants/theme';
 import { parseStrawUse } from '@/src/domain/breeding';
 import type { InventoryLine } from '@/src/domain/tanks/entities';
 import { createThemedStyles } from '@/src/hooks/theme';
+import { joinDetails } from '@/src/i18n/joinDetails';
 
 import { CountStepper } from '../../tanks/CountStepper';
-import { describeBatch, describeLocation, joinDetails } from '../../tanks/descriptions';
+import { describeBatch, describeLocation } from '../../tanks/descriptions';
 
 interface LineUseRowProps {
   line: InventoryLine;

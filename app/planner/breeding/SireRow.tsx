@@ -9,10 +9,10 @@ import { Touchable } from '@/components/Touchable';
 import { SPACE } from '@/constants/theme';
 import type { PlanSire, SireSupply } from '@/src/domain/breeding';
 import { createThemedStyles } from '@/src/hooks/theme';
+import { joinDetails } from '@/src/i18n/joinDetails';
 
 import { BullThumbnail } from '../../tanks/BullThumbnail';
 import { CatalogAbsenceLabel } from '../../tanks/CatalogAbsenceLabel';
-import { joinDetails } from '../../tanks/descriptions';
 
 interface SireRowProps {
   sire: PlanSire;

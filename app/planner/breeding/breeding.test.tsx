@@ -35,7 +35,7 @@ async function openPlan(sireHeadCount?: number, plan = buildPlan()) {
   };
 }
 
-it('shows the shortage of a new sire, with sexed straws apart', async () => {
+test('shows the shortage of a new sire, with sexed straws apart', async () => {
   await openPlan();
 
   await pressButton('Add sire');
@@ -47,7 +47,7 @@ it('shows the shortage of a new sire, with sexed straws apart', async () => {
   expect(screen.getByText('5 sexed, counted apart')).toBeOnTheScreen();
 });
 
-it('refuses the same sire twice', async () => {
+test('refuses the same sire twice', async () => {
   await openPlan(6);
 
   await pressButton('Add sire');
@@ -57,7 +57,7 @@ it('refuses the same sire twice', async () => {
   expect(await screen.findByText(/^This bull is already in the plan/)).toBeOnTheScreen();
 });
 
-it('removes a sire', async () => {
+test('removes a sire', async () => {
   await openPlan(6);
 
   await pressButton(/Old Red/);
@@ -66,20 +66,29 @@ it('removes a sire', async () => {
   expect(await screen.findByText(/^Add the bulls you will use/)).toBeOnTheScreen();
 });
 
-it('records a breeding once on a double tap, and asks before another', async () => {
+test('records a breeding once on a double tap', async () => {
   const { readCounts } = await openPlan(6);
   await pressButton('Record breeding');
 
   const button = await screen.findByRole('button', { name: 'Use 6 straws' });
   fireEvent.press(button);
   fireEvent.press(button);
-  await pressButton('Record more');
+  await screen.findByRole('button', { name: 'Record more' });
 
-  expect(await screen.findByText('Breeding is already recorded')).toBeOnTheScreen();
   expect(await readCounts()).toEqual([18, 0, 5]);
 });
 
-it('refuses more straws than a line has', async () => {
+test('asks before recording a second breeding', async () => {
+  await openPlan(6);
+  await pressButton('Record breeding');
+  await pressButton('Use 6 straws');
+
+  await pressButton('Record more');
+
+  expect(await screen.findByText('Breeding is already recorded')).toBeOnTheScreen();
+});
+
+test('refuses more straws than a line has', async () => {
   await openPlan(6);
   await pressButton('Record breeding');
 
@@ -89,7 +98,7 @@ it('refuses more straws than a line has', async () => {
   expect(screen.getByRole('button', { name: /^Use \d/ })).toBeDisabled();
 });
 
-it('records a past breeding from the footer, which then drops the button', async () => {
+test('records a past breeding from the footer, which then drops the button', async () => {
   await openPlan(6, buildPlan({ breedingAt: '2020-05-15T08:00' }));
   await screen.findByText(/^6 head/);
 
@@ -100,7 +109,7 @@ it('records a past breeding from the footer, which then drops the button', async
   expect(screen.queryByRole('button', { name: 'Record breeding' })).toBeNull();
 });
 
-it('carries a typed sire into the form that adds his straws', async () => {
+test('carries a typed sire into the form that adds his straws', async () => {
   await openPlan();
   await pressButton('Add sire');
   await enterText('Bull', 'Big Blue');

@@ -5,9 +5,10 @@ import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import type { IconName } from '@/components/Icon';
 import { type InventoryLine, MAX_STRAW_COUNT } from '@/src/domain/tanks/entities';
 import { useBull } from '@/src/hooks/catalog';
+import { joinDetails } from '@/src/i18n/joinDetails';
 
 import { useAppNavigation } from '../../navigation/types';
-import { describeBatch, describeLocation, joinDetails } from '../descriptions';
+import { describeBatch, describeLocation } from '../descriptions';
 
 export type LineSheetName = 'use' | 'restock' | 'move' | 'recount' | 'remove';
 

@@ -8,9 +8,9 @@ import { CORNER_RADIUS } from '@/constants/theme';
 import type { Canister } from '@/src/domain/tanks/inventory';
 import { useFormatter } from '@/src/hooks/formatter';
 import { createThemedStyles } from '@/src/hooks/theme';
+import { joinDetails } from '@/src/i18n/joinDetails';
 
 import { getCanisterFrame } from '../canisterLayout';
-import { joinDetails } from '../descriptions';
 
 const DIAL_SIZE = 264;
 // The circles have a fixed size; the section headings repeat each count at the user's text size.

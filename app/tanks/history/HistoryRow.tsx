@@ -10,8 +10,9 @@ import type { HistoryEntry } from '@/src/domain/tanks/entities';
 import type { ListedHistoryEntry } from '@/src/domain/tanks/history';
 import { useFormatter } from '@/src/hooks/formatter';
 import { createThemedStyles } from '@/src/hooks/theme';
+import { joinDetails } from '@/src/i18n/joinDetails';
 
-import { describeLocation, joinDetails } from '../descriptions';
+import { describeLocation } from '../descriptions';
 
 const ICONS: Record<HistoryEntry['kind'], IconName> = {
   add: 'plus',

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppList } from '@/components/AppList';
 import { EmptyState } from '@/components/EmptyState';
 import { PillButton } from '@/components/PillButton';
 import { QueryPlaceholder } from '@/components/QueryPlaceholder';
@@ -16,8 +16,6 @@ import { requestConfirmation } from '@/src/stores/confirmation';
 import { HistoryRow } from './HistoryRow';
 import { type ScreenProps, useAppNavigation } from '../../navigation/types';
 import { TankLoader } from '../TankLoader';
-
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 export function TankHistoryScreen({ route }: ScreenProps<'TankHistory'>): ReactElement {
   return (
@@ -61,7 +59,7 @@ function TankHistory({ tank }: { tank: Tank }): ReactElement {
       isScrollable={false}
       footer={undoableEntry && <UndoButton entry={undoableEntry} />}
     >
-      <FlashList
+      <AppList
         data={entries}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item: entry, index }) => {
@@ -69,7 +67,6 @@ function TankHistory({ tank }: { tank: Tank }): ReactElement {
           const startsDay = !newerEntry || !isSameDay(newerEntry.occurredAt, entry.occurredAt);
           return <HistoryRow entry={entry} startsDay={startsDay} />;
         }}
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
         onEndReachedThreshold={2}
         onEndReached={() => historyQuery.fetchNextPage({ cancelRefetch: false })}
       />

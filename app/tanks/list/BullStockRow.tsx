@@ -8,10 +8,10 @@ import { Touchable } from '@/components/Touchable';
 import { SPACE } from '@/constants/theme';
 import type { BullStock } from '@/src/domain/tanks/bullStock';
 import { createThemedStyles } from '@/src/hooks/theme';
+import { joinDetails } from '@/src/i18n/joinDetails';
 
 import { BullThumbnail } from '../BullThumbnail';
 import { CatalogAbsenceLabel } from '../CatalogAbsenceLabel';
-import { joinDetails } from '../descriptions';
 
 interface BullStockRowProps {
   stock: BullStock;

@@ -26,15 +26,6 @@ export function assertConsistentCatalog({ bulls, traitValues, traitDefs }: Catal
   );
 }
 
-export function listMediaUrls({ bulls }: CatalogDraft): string[] {
-  return bulls.flatMap((bull) => [
-    ...bull.photoUrls,
-    ...bull.videoUrls,
-    ...bull.progenyPhotoUrls,
-    ...(bull.thumbnailUrl ? [bull.thumbnailUrl] : []),
-  ]);
-}
-
 // Adjacent rows of one bull let gzip encode the repeated `bullId` as a short back-reference.
 function sortForCompression(traitValues: TraitValue[]): TraitValue[] {
   const compareText = (left: string, right: string): number =>

@@ -1,6 +1,7 @@
 import type { CatalogDraft, CatalogPublishResult, CatalogSummary } from '../admin/schemas';
 import type { ServerContext } from '../context';
-import { assertConsistentCatalog, buildCatalog, listMediaUrls } from './buildCatalog';
+import { assertConsistentCatalog, buildCatalog } from './buildCatalog';
+import { listMediaUrls } from './listMediaUrls';
 import { insertCatalog, listCatalogs, setCurrentVersion } from './repository';
 import type { Queryable } from '../db/database';
 import { acquireLock } from '../db/locks';

@@ -1,3 +1,5 @@
+import { groupBy } from './groupBy';
+
 /** An input or usage fault that stops a command. Its message is written for the operator. */
 export class InputError extends Error {}
 
@@ -23,17 +25,6 @@ export function createReport(): Report {
 
 export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
 }
 
 function formatProblems(label: string, problems: Problem[]): string[] {

@@ -19,7 +19,7 @@ export interface DeliveryDependencies {
   logger: FastifyBaseLogger;
 }
 
-/** Sends one batch and deletes its permanently invalid tokens. Resolves to the ids of the devices to retry. */
+/** Sends one batch and deletes unregistered tokens. Resolves to the device ids to retry. */
 export async function deliverBatch(
   { database, sender, logger }: DeliveryDependencies,
   { message, deviceIds }: PushBatch,
@@ -41,7 +41,9 @@ export async function deliverBatch(
   const reasons = [...new Set(failures.map(({ reason }) => reason))];
   logger.warn({ pushMessage: message, failureCount: failures.length, reasons }, 'Pushes failed');
   const failedTokens = failures.map(({ token }) => token);
-  const deadTokens = failures.filter(({ isTokenDead }) => isTokenDead).map(({ token }) => token);
-  await deleteDevices(database, deadTokens);
+  const unregisteredTokens = failures
+    .filter(({ isTokenUnregistered }) => isTokenUnregistered)
+    .map(({ token }) => token);
+  await deleteDevices(database, unregisteredTokens);
   return findDeviceIds(database, failedTokens);
 }

@@ -8,7 +8,7 @@ import type { PushNotification, PushSender } from './sender';
 const REQUEST_TIMEOUT_MS = 60_000;
 const GORUSH_PLATFORMS = { ios: 1, android: 2 } as const;
 // APNs `BadDeviceToken` is absent: a sandbox/production mismatch causes it for every valid token.
-const DEAD_TOKEN_PATTERN = /Unregistered|NotRegistered|Requested entity was not found/i;
+const UNREGISTERED_TOKEN_PATTERN = /Unregistered|NotRegistered|Requested entity was not found/i;
 
 const responseSchema = z.object({
   logs: z.array(z.object({ type: z.string(), token: z.string(), error: z.string() })).nullish(),
@@ -54,7 +54,7 @@ export function createGorushSender({ url, iosBundleId }: PushGatewayConfig): Pus
         .map(({ token, error }) => ({
           token,
           reason: error,
-          isTokenDead: DEAD_TOKEN_PATTERN.test(error),
+          isTokenUnregistered: UNREGISTERED_TOKEN_PATTERN.test(error),
         }));
     },
   };

@@ -18,7 +18,7 @@ export interface PushFailure {
   token: string;
   reason: string;
   /** True when the platform reports that the token will never work again. */
-  isTokenDead: boolean;
+  isTokenUnregistered: boolean;
 }
 
 /** FCM's limit on the tokens of one multicast message. */

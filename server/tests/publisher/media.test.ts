@@ -17,7 +17,7 @@ describe('pictures', () => {
   const createRotatedPhoto = () =>
     createPicture({ width: 4000, height: 2000 }).withMetadata({ orientation: 6 }).toBuffer();
 
-  it('rotates by EXIF and resizes without cropping', async () => {
+  test('rotates by EXIF and resizes without cropping', async () => {
     const picture = await createFullPicture(await createRotatedPhoto());
 
     expect(await sharp(picture).metadata()).toMatchObject({
@@ -27,13 +27,13 @@ describe('pictures', () => {
     });
   });
 
-  it('removes metadata', async () => {
+  test('removes metadata', async () => {
     const picture = await createFullPicture(await createRotatedPhoto());
 
     expect((await sharp(picture).metadata()).exif).toBeUndefined();
   });
 
-  it('keeps the thumbnail of pure noise within 15 KB', async () => {
+  test('keeps the thumbnail of pure noise within 15 KB', async () => {
     const raw = { width: 288, height: 216, channels: 3 };
     const noise = await sharp(randomBytes(288 * 216 * 3), { raw })
       .png()
@@ -44,7 +44,7 @@ describe('pictures', () => {
 });
 
 describe('media directory', () => {
-  it.each([
+  test.each([
     '99AN1482.jpg',
     '099 an 01482 side.JPG',
     '9001-2.jpg',
@@ -56,7 +56,7 @@ describe('media directory', () => {
     expect(catalog.bulls.map(({ photoUrls }) => photoUrls.length)).toEqual([1, 0]);
   });
 
-  it('sorts files into photos, progeny photos and videos', async () => {
+  test('sorts files into photos, progeny photos and videos', async () => {
     const { catalog } = await validateMedia(['9001.jpg', '9001_progeny.jpg', '9001.mp4']);
 
     expect(catalog.bulls[0]).toMatchObject({
@@ -67,7 +67,7 @@ describe('media directory', () => {
     });
   });
 
-  it('puts the picture without a suffix first', async () => {
+  test('puts the picture without a suffix first', async () => {
     const [mainUrl] = (await validateMedia(['9001.jpg'])).catalog.bulls[0].photoUrls;
 
     const { catalog } = await validateMedia(['9001.jpg', '9001-2.jpg']);
@@ -75,13 +75,13 @@ describe('media directory', () => {
     expect(catalog.bulls[0].photoUrls[0]).toBe(mainUrl);
   });
 
-  it('reports a file that matches no bull', async () => {
+  test('reports a file that matches no bull', async () => {
     expect((await validateMedia(['7777.jpg'])).stderr).toContain(
       'Warning: media/7777.jpg: skipped',
     );
   });
 
-  it('rejects a damaged picture', async () => {
+  test('rejects a damaged picture', async () => {
     writeTestFile('media/9001.jpg', 'not a picture');
 
     expect((await validateMedia([])).stderr).toContain('Error: media/9001.jpg: the picture cannot');
@@ -89,7 +89,7 @@ describe('media directory', () => {
 });
 
 describe('media URLs', () => {
-  it('reads several URLs from one cell and from numbered columns', async () => {
+  test('reads several URLs from one cell and from numbered columns', async () => {
     const { catalog } = await validateColumns(
       'Photo URL 1,Photo URL 2',
       'https://example.com/a b.jpg; https://example.com/c.jpg,https://example.com/d.jpg',
@@ -102,7 +102,7 @@ describe('media URLs', () => {
     ]);
   });
 
-  it.each(['anvil.mp4', 'http://example.com/a.mp4', 'https://youtu.be/abc'])(
+  test.each(['anvil.mp4', 'http://example.com/a.mp4', 'https://youtu.be/abc'])(
     'rejects %s, which phones cannot play',
     async (url) => {
       const { stderr } = await validateColumns('Video', url);

@@ -31,7 +31,7 @@ async function writeAnvilPicture() {
 }
 
 describe('catalog publish', () => {
-  it('lists the bulls added, removed and changed', async () => {
+  test('lists the bulls added, removed and changed', async () => {
     await publishRows([ANVIL, DROVER]);
 
     const { stdout } = await publishRows([ANVIL.replace('1.2', '1.5'), 'Ledger,,9003,Angus,2']);
@@ -41,29 +41,29 @@ describe('catalog publish', () => {
     );
   });
 
-  it('says that no push was sent without a gateway', async () => {
+  test('says that no push was sent without a gateway', async () => {
     expect((await publishRows([ANVIL])).stdout).toContain('No push was sent');
   });
 
-  it('publishes nothing without confirmation', async () => {
+  test('publishes nothing without confirmation', async () => {
     await publishRows([ANVIL], []);
 
     expect(await server.admin.listCatalogs()).toEqual([]);
   });
 
-  it('publishes nothing when one row has an error', async () => {
+  test('publishes nothing when one row has an error', async () => {
     await publishRows([ANVIL, DROVER.replace('0.4', '68')]);
 
     expect(await server.admin.listCatalogs()).toEqual([]);
   });
 
-  it('publishes no new version for the same data', async () => {
+  test('publishes no new version for the same data', async () => {
     await publishRows([ANVIL, DROVER]);
 
     expect((await publishRows([DROVER, ANVIL])).stdout).toContain('Nothing to publish');
   });
 
-  it.each([
+  test.each([
     ['a rename', ANVIL, 'Big Anvil,99AN1,9001,Angus,1.2'],
     ['a new code', ANVIL, 'Anvil,599AN1,9001,Angus,1.2'],
     ['a corrected breed', 'Anvil,,9001,Angus,1.2', 'Anvil,,9001,Red Angus,1.2'],
@@ -78,7 +78,7 @@ describe('catalog publish', () => {
     expect((await fetchBulls())[1].id).toBe(id);
   });
 
-  it('gives a new id to another bull under a reused code', async () => {
+  test('gives a new id to another bull under a reused code', async () => {
     await publishRows([ANVIL]);
     const [{ id }] = await fetchBulls();
 
@@ -87,14 +87,14 @@ describe('catalog publish', () => {
     expect((await fetchBulls())[0].id).not.toBe(id);
   });
 
-  it('uploads local pictures', async () => {
+  test('uploads local pictures', async () => {
     await publishRows([ANVIL], ['--yes', '--media', await writeAnvilPicture()]);
 
     const [{ thumbnailUrl }] = await fetchBulls();
     expect((await server.sendRequest(thumbnailUrl)).headers['content-type']).toBe('image/webp');
   });
 
-  it('warns before bulls lose their pictures', async () => {
+  test('warns before bulls lose their pictures', async () => {
     await publishRows([ANVIL], ['--yes', '--media', await writeAnvilPicture()]);
 
     expect((await publishRows([ANVIL], [])).stdout).toContain('1 bull will lose every picture');
@@ -107,19 +107,19 @@ describe('catalog versions', () => {
     await publishRows([ANVIL, DROVER]);
   });
 
-  it('marks the current version in the list', async () => {
+  test('marks the current version in the list', async () => {
     const { stdout } = await runOnServer('catalog', 'list');
 
     expect(stdout).toMatch(/2 bulls {2}\(current\)\n.*1 bull$/);
   });
 
-  it('rolls back to the previous bulls', async () => {
+  test('rolls back to the previous bulls', async () => {
     await runOnServer('catalog', 'rollback');
 
     expect((await fetchBulls()).map(({ name }) => name)).toEqual(['Anvil']);
   });
 
-  it("prints the server's refusal of an unknown version", async () => {
+  test("prints the server's refusal of an unknown version", async () => {
     const { exitCode, stderr } = await runOnServer('catalog', 'rollback', 'v-unknown');
 
     expect(exitCode).toBe(1);
@@ -128,7 +128,7 @@ describe('catalog versions', () => {
 });
 
 describe('news and reps', () => {
-  it('publishes each language with the image', async () => {
+  test('publishes each language with the image', async () => {
     const imagePath = writeTestFile('news.jpg', await createPicture().toBuffer());
 
     await runOnServer('news', 'publish', getTemplatePath('news.csv'), '--image', imagePath);
@@ -138,7 +138,7 @@ describe('news and reps', () => {
     ]);
   });
 
-  it('deletes a news item by its listed id', async () => {
+  test('deletes a news item by its listed id', async () => {
     await runOnServer('news', 'publish', getTemplatePath('news.csv'));
     const [id] = (await runOnServer('news', 'list')).stdout.split(' ');
 
@@ -147,7 +147,7 @@ describe('news and reps', () => {
     expect(await server.getJson('/news?lang=en')).toEqual([]);
   });
 
-  it('serves the imported reps', async () => {
+  test('serves the imported reps', async () => {
     await runOnServer('reps', 'import', getTemplatePath('reps.csv'));
 
     expect(await server.getJson('/reps')).toHaveLength(3);

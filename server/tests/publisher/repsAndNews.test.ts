@@ -23,7 +23,7 @@ function importRep(overrides) {
 }
 
 describe('reps import', () => {
-  it('reads the template', async () => {
+  test('reads the template', async () => {
     const { reps } = await importReps(getTemplatePath('reps.csv'));
 
     expect(reps[1]).toEqual({
@@ -39,7 +39,7 @@ describe('reps import', () => {
     });
   });
 
-  it('restores the leading zero of a ZIP code stored as a number', async () => {
+  test('restores the leading zero of a ZIP code stored as a number', async () => {
     const rows = [Object.keys(REP), Object.values({ ...REP, ZIP: 5602 })];
 
     const { reps } = await importReps(await writeWorkbook('reps.xlsx', { Reps: rows }));
@@ -47,7 +47,7 @@ describe('reps import', () => {
     expect(reps[0].postalCodes).toEqual(['05602']);
   });
 
-  it.each([
+  test.each([
     [{ ZIP: '05602-1234, T0L 1A0' }, { postalCodes: ['05602', 'T0L1A0'] }],
     [{ ZIP: '7600', Lat: '-38', Lng: '-57.55' }, { postalCodes: ['7600'] }],
     [{ States: 'ND' }, { stateCodes: ['ND'] }],
@@ -59,7 +59,7 @@ describe('reps import', () => {
     expect((await importRep(overrides)).reps[0]).toMatchObject(expected);
   });
 
-  it.each([
+  test.each([
     [{ Lng: '72.58' }, 'In the Americas, write -72.58'],
     [{ Lat: '-72.58', Lng: '44.26' }, 'Swap latitude and longitude'],
     [{ Lat: '' }, 'the latitude is blank'],
@@ -74,7 +74,7 @@ describe('reps import', () => {
     expect(reps).toBeUndefined();
   });
 
-  it('refuses to replace the reps with an empty table', async () => {
+  test('refuses to replace the reps with an empty table', async () => {
     const { stderr } = await importReps(writeTestFile('reps.csv', Object.keys(REP).join()));
 
     expect(stderr).toContain('Error: reps.csv: there is no rep');
@@ -82,7 +82,7 @@ describe('reps import', () => {
 });
 
 describe('news publish', () => {
-  it.each([
+  test.each([
     [['es,Hola,Texto'], 'add a row in English'],
     [['en,Hello,'], 'row 2, column C ("Body"): the body is blank'],
     [['en,Hello,Text', 'en,Again,Text'], '"en" has a row already'],

@@ -13,7 +13,7 @@ import { catalogDraftSchema } from '../../src/admin/schemas';
 const CLEAN_TABLE = 'Name,Reg,BW\nPeñasco Trovão,9001,-1.2\n';
 
 describe('file formats', () => {
-  it.each([
+  test.each([
     ['Windows-1252', Buffer.from(CLEAN_TABLE, 'latin1')],
     ['UTF-8 with a byte order mark', `\ufeff${CLEAN_TABLE}`],
     ['UTF-16 with tabs', Buffer.from(`\ufeff${CLEAN_TABLE.replaceAll(',', '\t')}`, 'utf16le')],
@@ -28,7 +28,7 @@ describe('file formats', () => {
     expect(JSON.parse((await validateTable(content)).stdout)).toEqual(expected.catalog);
   });
 
-  it('reads each worksheet, with the breed from its name', async () => {
+  test('reads each worksheet, with the breed from its name', async () => {
     const filePath = await writeWorkbook('sires.xlsx', {
       'Red Angus': [
         ['Name', 'Reg'],
@@ -46,7 +46,7 @@ describe('file formats', () => {
     expect(catalog.bulls.map(({ breed }) => breed)).toEqual(['red-angus', 'hereford']);
   });
 
-  it("names a worksheet's own row and column in an error", async () => {
+  test("names a worksheet's own row and column in an error", async () => {
     const filePath = await writeWorkbook('sires.xlsx', {
       Angus: [[], [], [null, 'Name', 'Reg', 'BW'], [], [null, 'Anvil', 9001, 68]],
     });
@@ -56,7 +56,7 @@ describe('file formats', () => {
     expect(stderr).toContain('sires.xlsx, sheet "Angus", row 5, column D ("BW")');
   });
 
-  it.each([
+  test.each([
     ['an unquoted comma', 'Name,Reg,BW\nAnvil, Jr,9001,1', 'row 2: 4 cells under 3 headers'],
     ['an unclosed quote', 'Name,Reg\n"Anvil,9001\nDrover,9002', 'row 2: a quotation mark'],
     ['no header', 'Anvil,9001', 'no header row found'],
@@ -74,17 +74,17 @@ describe('file formats', () => {
     expect(stderr).toContain(expectedMessage);
   });
 
-  it('keeps a name that is spelled like a blank mark', async () => {
+  test('keeps a name that is spelled like a blank mark', async () => {
     expect((await validateTable('Name,Reg\nNA,9001')).catalog.bulls[0].name).toBe('NA');
   });
 
-  it('requires the unit system', async () => {
+  test('requires the unit system', async () => {
     const { stderr } = await validateFiles(writeTestFile('a.csv', CLEAN_TABLE), '--breed', 'angus');
 
     expect(stderr).toContain('Error: a.csv: say which units the table uses with --units');
   });
 
-  it('reads the templates into a catalog that the server accepts', async () => {
+  test('reads the templates into a catalog that the server accepts', async () => {
     const { catalog } = await validateFiles(
       ...['sires.csv', 'breeder.csv'].map(getTemplatePath),
       ...['--units', 'us', '--mapping', getTemplatePath('mapping.yaml')],
@@ -100,17 +100,17 @@ describe('limits', () => {
     ...Array.from({ length: bullCount }, (_, index) => `Anvil,${index + 1}`),
   ];
 
-  it('accepts 10,000 bulls', async () => {
+  test('accepts 10,000 bulls', async () => {
     expect((await validateTable(createLines(10_000))).catalog.bulls).toHaveLength(10_000);
   });
 
-  it.each([10_001, 30_000])('refuses %d bulls', async (bullCount) => {
+  test.each([10_001, 30_000])('refuses %d bulls', async (bullCount) => {
     const { stderr } = await validateTable(createLines(bullCount));
 
     expect(stderr).toContain('over the limit of 10,000 bulls');
   });
 
-  it('refuses an oversized worksheet', async () => {
+  test('refuses an oversized worksheet', async () => {
     const rows = createLines(12_000).map((line) => line.split(','));
 
     const { stderr } = await validateFiles(await writeWorkbook('sires.xlsx', { Angus: rows }));
@@ -118,7 +118,7 @@ describe('limits', () => {
     expect(stderr).toContain('over the limit of 10,000 bulls');
   });
 
-  it('refuses 201 traits', async () => {
+  test('refuses 201 traits', async () => {
     const keys = Array.from({ length: 200 }, (_, index) => `T${index}`);
     const traits = keys.map((key) => ({
       key,
@@ -135,7 +135,7 @@ describe('limits', () => {
     expect(stderr).toContain('201 traits are over the limit of 200');
   });
 
-  it('refuses a file over 50 MB', async () => {
+  test('refuses a file over 50 MB', async () => {
     const filePath = writeTestFile('large.csv', CLEAN_TABLE);
     truncateSync(filePath, 50 * 1024 * 1024 + 1);
 
@@ -144,7 +144,7 @@ describe('limits', () => {
 });
 
 describe('breeds', () => {
-  it.each([
+  test.each([
     ['Red Angus', 'red-angus'],
     ['Charolês', 'charolais'],
     ['PB SM', 'simmental'],
@@ -156,19 +156,19 @@ describe('breeds', () => {
     expect((await validateColumns('Breed', cell)).catalog.bulls[0].breed).toBe(expected);
   });
 
-  it('rejects a misspelled breed', async () => {
+  test('rejects a misspelled breed', async () => {
     expect((await validateColumns('Breed', 'Herford')).stderr).toContain('is not a known breed');
   });
 });
 
 describe('bull identity', () => {
-  it('derives the id from the association and registration number alone', async () => {
+  test('derives the id from the association and registration number alone', async () => {
     const { catalog } = await validateTable('Name,Reg\nDrover,9002\nNew Name,AAA +*9001');
 
     expect(catalog.bulls[1].id).toBe('AQfBYsXY');
   });
 
-  it.each([
+  test.each([
     ['registration number', 'Name,Reg\nAnvil,9001\nDrover,AAA 9001'],
     ['code', 'Name,Code\nAnvil,99AN1482\nDrover,099AN01482'],
   ])('rejects a repeated %s, naming both rows', async (_, content) => {
@@ -177,7 +177,7 @@ describe('bull identity', () => {
     expect(stderr).toMatch(/Error: sires.csv, row 3: duplicate bull.*also in sires.csv, row 2/);
   });
 
-  it('accepts the same digits in two associations', async () => {
+  test('accepts the same digits in two associations', async () => {
     const { catalog } = await validateColumns('Breed', 'Angus\nDrover,9001,Hereford');
 
     expect(catalog.bulls[0].id).not.toBe(catalog.bulls[1].id);
@@ -185,21 +185,21 @@ describe('bull identity', () => {
 });
 
 describe('mapping file', () => {
-  it('maps a repeated header by its column letter', async () => {
+  test('maps a repeated header by its column letter', async () => {
     const mapping = 'tables: [{ columns: { column C: ignore, column E: BW accuracy } }]';
     const { values } = await validateColumns('BW,BW,Rel', '68,0.6,.4', { mapping });
 
     expect(values.BW).toMatchObject({ value: 0.6, accuracy: 0.4 });
   });
 
-  it("overrides the command's breed and units", async () => {
+  test("overrides the command's breed and units", async () => {
     const mapping = 'tables: [{ file: sires.csv, breed: Brahman, units: metric }]';
     const { catalog, values } = await validateColumns('WW', '10', { mapping });
 
     expect([catalog.bulls[0].breed, values.WW.value]).toEqual(['brahman', 22.046]);
   });
 
-  it.each([
+  test.each([
     ['tables: [{ unit: metric }]', 'tables: entry 1: Unrecognized key: "unit"'],
     ['tables: [{ file: sire.csv, units: metric }]', 'there is no file "sire.csv"'],
     ['tables: [{ sheet: Angus }]', 'there is no sheet "Angus"'],

@@ -4,7 +4,7 @@ import { validateColumns, validateTable } from './support';
 import { TRAITS } from '../../src/traits';
 
 describe('trait headers', () => {
-  it.each([
+  test.each([
     ['Epds>BirthWtEpd', 'BW'],
     ['B_Wt_Epd', 'BW'],
     ['Birth Weight (lb)', 'BW'],
@@ -20,7 +20,7 @@ describe('trait headers', () => {
     expect(Object.keys(values)).toEqual([traitKey]);
   });
 
-  it.each(TRAITS.map((trait) => [trait.definition.key, trait]))(
+  test.each(TRAITS.map((trait) => [trait.definition.key, trait]))(
     'reads %s by its abbreviation',
     async (traitKey, { definition, association = 'angus' }) => {
       const { values } = await validateColumns(definition.abbreviation, '0.1', {
@@ -31,31 +31,31 @@ describe('trait headers', () => {
     },
   );
 
-  it('reads named accuracy and percentile columns in any position', async () => {
+  test('reads named accuracy and percentile columns in any position', async () => {
     const { values } = await validateColumns('Percentile>BW,BirthWtAcc,BirthWtEpd', '55,.83,0.5');
 
     expect(values.BW).toMatchObject({ value: 0.5, accuracy: 0.83, percentile: 55 });
   });
 
-  it('gives a repeated rank column to the trait on its left', async () => {
+  test('gives a repeated rank column to the trait on its left', async () => {
     const { values } = await validateColumns('BW,%_Rank,WW,%_Rank', '-2.9,4,65,50');
 
     expect([values.BW.percentile, values.WW.percentile]).toEqual([4, 50]);
   });
 
-  it('ignores the rank of an ignored column', async () => {
+  test('ignores the rank of an ignored column', async () => {
     const { values } = await validateColumns('BW,Frame,Rank', '1.2,6,10');
 
     expect(values.BW.percentile).toBeNull();
   });
 
-  it('rejects rank columns that precede their traits', async () => {
+  test('rejects rank columns that precede their traits', async () => {
     const { stderr } = await validateColumns('Rank,BW,Rank,WW', '4,-2.9,50,65');
 
     expect(stderr).toContain('Error: sires.csv, column C ("Rank"): this column stands before');
   });
 
-  it('reads a two-row header', async () => {
+  test('reads a two-row header', async () => {
     const { values } = await validateTable([
       'Name,Reg,BW,,WW,',
       ',,EPD,Acc,EPD,Acc',
@@ -65,31 +65,31 @@ describe('trait headers', () => {
     expect(values.WW).toMatchObject({ value: 70, accuracy: 0.6 });
   });
 
-  it('prefers the column marked EPD to a measurement of the same name', async () => {
+  test('prefers the column marked EPD to a measurement of the same name', async () => {
     const { values } = await validateColumns('BW,BW EPD', '78,1.2');
 
     expect(values.BW.value).toBe(1.2);
   });
 
-  it('rejects two columns for one trait', async () => {
+  test('rejects two columns for one trait', async () => {
     const { stderr } = await validateColumns('BW,Birth', '7,1.2');
 
     expect(stderr).toContain('Error: sires.csv: columns C ("BW") and D ("Birth") each read as');
   });
 
-  it('reports every ignored column', async () => {
+  test('reports every ignored column', async () => {
     const { stderr } = await validateColumns('BirthWtAdj,BW,%IMF', '83,0.5,3.7');
 
     expect(stderr).toContain('ignored 2 columns: C ("BirthWtAdj"), E ("%IMF")');
   });
 
-  it("keys a shared index header by each bull's association", async () => {
+  test("keys a shared index header by each bull's association", async () => {
     const { catalog } = await validateColumns('Breed,$G', 'Angus,60\nDrover,9002,Limousin,12');
 
     expect(catalog.traitValues.map(({ traitKey }) => traitKey)).toEqual(['angus.G', 'limousin.G']);
   });
 
-  it("ignores another association's index", async () => {
+  test("ignores another association's index", async () => {
     const { values } = await validateColumns('TSI', '250', { breed: 'hereford' });
 
     expect(values).toEqual({});
@@ -97,7 +97,7 @@ describe('trait headers', () => {
 });
 
 describe('trait values', () => {
-  it.each([
+  test.each([
     ['+1.2', 1.2],
     ['I+2.1', 2.1],
     ['−1.2', -1.2],
@@ -111,44 +111,44 @@ describe('trait values', () => {
     expect(values.BW.value).toBe(expected);
   });
 
-  it.each(['', '-', 'N/A'])('reads "%s" as missing', async (cell) => {
+  test.each(['', '-', 'N/A'])('reads "%s" as missing', async (cell) => {
     const { values } = await validateColumns('BW,WW', `${cell},70`);
 
     expect(Object.keys(values)).toEqual(['WW']);
   });
 
-  it('rejects an actual birth weight, naming file, row, column and value', async () => {
+  test('rejects an actual birth weight, naming file, row, column and value', async () => {
     const { exitCode, stderr } = await validateColumns('BW', '68');
 
     expect(exitCode).toBe(1);
     expect(stderr).toContain('sires.csv, row 2, column C ("BW"): "68" is outside the plausible');
   });
 
-  it('rejects a thousands separator that would read as a decimal', async () => {
+  test('rejects a thousands separator that would read as a decimal', async () => {
     const { stderr } = await validateColumns('YW', '"1,250"');
 
     expect(stderr).toContain('"1,250" is not a plain number');
   });
 
-  it('reads a zero with zero accuracy and percentile as missing', async () => {
+  test('reads a zero with zero accuracy and percentile as missing', async () => {
     const { values } = await validateColumns('Shr,Acc,Rank,WW', '0,0,0,70');
 
     expect(Object.keys(values)).toEqual(['WW']);
   });
 
-  it('keeps zeros that have accuracies', async () => {
+  test('keeps zeros that have accuracies', async () => {
     const { values } = await validateColumns('CED,Acc,BW,Acc,WW,Acc,YW,Acc', '0,.2,0,P,0,.3,0,.1');
 
     expect(Object.keys(values)).toEqual(['CED', 'BW', 'WW', 'YW']);
   });
 
-  it('rejects a run of zeros', async () => {
+  test('rejects a run of zeros', async () => {
     const { stderr } = await validateColumns('CED,BW,WW,YW,Milk', '10,0,0,0,0');
 
     expect(stderr).toContain('Error: sires.csv, row 2: 4 values in a row are exactly 0');
   });
 
-  it.each([
+  test.each([
     ['blank', ['CED', 'BW']],
     ['zero', ['CED', 'BW', 'WW', 'YW', 'Milk', 'CW']],
   ])('applies zeroRuns: %s to the run alone', async (zeroRuns, expectedKeys) => {
@@ -158,26 +158,26 @@ describe('trait values', () => {
     expect(Object.keys(values)).toEqual(expectedKeys);
   });
 
-  it('omits and reports a mistyped accuracy', async () => {
+  test('omits and reports a mistyped accuracy', async () => {
     const { values, stderr } = await validateColumns('BW,Acc', '1,013\nDrover,9002,2,0.13');
 
     expect(values.BW).toMatchObject({ value: 1, accuracy: null });
     expect(stderr).toContain('Warning: sires.csv, row 2, column D ("Acc"): "013"');
   });
 
-  it('omits a mistyped percentile', async () => {
+  test('omits a mistyped percentile', async () => {
     const { values } = await validateColumns('BW,Rank', '1,2525');
 
     expect(values.BW).toMatchObject({ value: 1, percentile: null });
   });
 
-  it('reads a column of accuracies in percent', async () => {
+  test('reads a column of accuracies in percent', async () => {
     const { values } = await validateColumns('BW,AC', '1,83\nDrover,9002,2,40');
 
     expect(values.BW.accuracy).toBe(0.83);
   });
 
-  it('rejects percentiles stored as fractions', async () => {
+  test('rejects percentiles stored as fractions', async () => {
     const { stderr } = await validateColumns('BW,Rank', '1,0.05\nDrover,9002,2,0.4');
 
     expect(stderr).toContain('column D ("Rank"): every percentile is 1 or less');
@@ -185,7 +185,7 @@ describe('trait values', () => {
 });
 
 describe('metric tables', () => {
-  it.each([
+  test.each([
     ['BW', -0.9],
     ['WW', 31.7],
     ['YH', 1.3],
@@ -199,25 +199,25 @@ describe('metric tables', () => {
     expect(roundToDecimals(metricValue, maxDecimals)).toBe(sourceValue);
   });
 
-  it('leaves scrotal circumference in centimeters', async () => {
+  test('leaves scrotal circumference in centimeters', async () => {
     const { values } = await validateColumns('SC', '0.9', { units: 'metric' });
 
     expect(values.SC.value).toBe(0.9);
   });
 
-  it('reads fat in millimeters when the header says so', async () => {
+  test('reads fat in millimeters when the header says so', async () => {
     const { values } = await validateColumns('Fat (mm)', '2.54', { units: 'metric' });
 
     expect(values.Fat.value).toBe(0.1);
   });
 
-  it('asks for the unit of fat that looks like millimeters', async () => {
+  test('asks for the unit of fat that looks like millimeters', async () => {
     const { stderr } = await validateColumns('EGS', '0.6', { units: 'metric' });
 
     expect(stderr).toContain('Error: sires.csv, column C ("EGS"): these values may be millimeters');
   });
 
-  it('rejects a header in kilograms under --units us', async () => {
+  test('rejects a header in kilograms under --units us', async () => {
     const { stderr } = await validateColumns('WW (kg)', '30');
 
     expect(stderr).toContain("the header says kg, but the table's units are set to us");

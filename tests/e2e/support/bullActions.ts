@@ -12,7 +12,3 @@ export async function pressBull(page: Page, t: TFunction, name: string) {
   await page.getByPlaceholder(t('bulls.searchPlaceholder')).fill(name);
   await getBullRows(page).filter({ hasText: name }).first().click();
 }
-
-export async function clickButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}

@@ -3,6 +3,8 @@ import type { TFunction } from 'i18next';
 
 import type { AnimalGroup } from '@/src/domain/protocol';
 
+import { pressButton } from './buttons';
+
 interface PlanInput {
   group: AnimalGroup;
   protocolId: string;
@@ -17,9 +19,8 @@ export class PlannerDriver {
     private readonly t: TFunction,
   ) {}
 
-  /** Presses the matching button that was opened last, so a sheet's wins over the screen's. */
   pressButton(name: string) {
-    return this.page.getByRole('button', { name }).last().click();
+    return pressButton(this.page, name);
   }
 
   openTab() {

@@ -1,4 +1,5 @@
 import type { Breed } from '@/contract/breeds';
+import { MAX_GESTATION_DAYS, MIN_GESTATION_DAYS } from '@/contract/gestation';
 
 import { parseBreed } from './breeds';
 import type { ColumnLayout } from './columns';
@@ -14,8 +15,7 @@ import { isHttpsUrl } from '../media/urls';
 export type DraftBull = CatalogDraft['bulls'][number];
 export type BullFields = Omit<DraftBull, 'id'>;
 
-/** The range that the app's gestation calculator accepts. */
-const GESTATION_RANGE = { min: 270, max: 295 };
+const GESTATION_RANGE = { min: MIN_GESTATION_DAYS, max: MAX_GESTATION_DAYS };
 const PLACEHOLDER_PATTERN = /^(0+|pending|pendiente|pendente|tb[ad]|unregistered|commercial)$/i;
 const SUMMARY_PATTERN =
   /\b(averages?|avg|promedio)\b|^(mean|m[eé]dia( da raça)?|(grand )?totals?):?$/i;

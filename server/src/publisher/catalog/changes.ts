@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { CatalogDraft } from '../../admin/schemas';
-import { formatCount, groupBy } from '../report';
+import { formatCount } from '../report';
 import type { DraftBull } from './bullFields';
+import { groupBy } from '../groupBy';
 
 export interface CatalogChanges {
   added: DraftBull[];
@@ -42,7 +43,7 @@ function collectParts(catalog: CatalogDraft): Map<string, Record<string, unknown
 export function compareCatalogs(published: CatalogDraft, draft: CatalogDraft): CatalogChanges {
   const publishedParts = collectParts(published);
   const draftParts = collectParts(draft);
-  const picturedIds = new Set(
+  const idsWithPhotos = new Set(
     published.bulls.filter(({ photoUrls }) => photoUrls.length > 0).map(({ id }) => id),
   );
 
@@ -59,7 +60,7 @@ export function compareCatalogs(published: CatalogDraft, draft: CatalogDraft): C
       return changedParts.length > 0 ? [{ bull, changedParts }] : [];
     }),
     withoutPicturesCount: draft.bulls.filter(
-      ({ id, photoUrls }) => picturedIds.has(id) && photoUrls.length === 0,
+      ({ id, photoUrls }) => idsWithPhotos.has(id) && photoUrls.length === 0,
     ).length,
     haveTraitDefsChanged: !isDeepStrictEqual(published.traitDefs, draft.traitDefs),
   };

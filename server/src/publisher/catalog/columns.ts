@@ -1,7 +1,7 @@
 import type { Trait } from '../../traits/types';
 import { describeColumn, getColumnLetter, type Table } from '../input/tables';
 import { collapseWhitespace, normalizeLabel } from '../input/text';
-import { groupBy, InputError, type Report } from '../report';
+import { InputError, type Report } from '../report';
 import {
   BULL_FIELDS,
   type BullField,
@@ -10,6 +10,7 @@ import {
   isMediaField,
   type TraitHeader,
 } from './headers';
+import { groupBy } from '../groupBy';
 
 /** The column indexes of one trait. */
 export interface TraitColumns {
@@ -131,15 +132,17 @@ export function resolveColumns(
 ): ColumnLayout {
   function selectColumn(candidates: Column[], subject: string): Column | undefined {
     const mappedCandidates = candidates.filter(({ isMapped }) => isMapped);
-    const finalists = mappedCandidates.length > 0 ? mappedCandidates : candidates;
-    if (finalists.length > 1) {
-      const names = finalists.map(({ index }) => describeColumn(table, index)).join(' and ');
+    const preferredCandidates = mappedCandidates.length > 0 ? mappedCandidates : candidates;
+    if (preferredCandidates.length > 1) {
+      const names = preferredCandidates
+        .map(({ index }) => describeColumn(table, index))
+        .join(' and ');
       report.errors.push({
         location: table.label,
         message: `columns ${names} each read as ${subject}. In a mapping file, map the wrong one to "ignore".`,
       });
     }
-    return finalists[0];
+    return preferredCandidates[0];
   }
 
   const columns = identifyColumns(table, mappedColumns, parseHeader, report);

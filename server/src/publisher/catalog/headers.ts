@@ -1,6 +1,6 @@
 import type { Trait } from '../../traits/types';
+import { groupBy } from '../groupBy';
 import { createLabelLookup, normalizeLabel } from '../input/text';
-import { groupBy } from '../report';
 
 // prettier-ignore
 const FIELD_SPELLINGS = {

@@ -4,14 +4,17 @@ import { type Breed, BREEDS } from '@/contract/breeds';
 import { UNIT_SYSTEMS, type UnitSystem } from '@/contract/units';
 
 import type { CatalogDraft } from '../../admin/schemas';
+import { listMediaUrls } from '../../catalog/listMediaUrls';
 import { findBreedByName } from '../catalog/breeds';
 import { compareCatalogs, formatChanges, hasChanges } from '../catalog/changes';
 import { keepPublishedIds } from '../catalog/identity';
 import { readCatalog } from '../catalog/readCatalog';
-import { attachMedia, mapConcurrently } from '../media/directory';
+import { attachMedia } from '../media/directory';
 import type { MediaFile } from '../media/files';
-import { formatCount, groupBy, InputError } from '../report';
+import { formatCount, InputError } from '../report';
 import { type CommandContext, describePush, formatInstant, readValidInput } from './context';
+import { groupBy } from '../groupBy';
+import { mapConcurrently } from '../media/mapConcurrently';
 
 interface SourceOptions {
   units?: UnitSystem;
@@ -88,14 +91,7 @@ async function publishCatalog(
     throw new InputError('cancelled. Nothing was published.');
   }
 
-  const publishedUrls = new Set(
-    published.bulls.flatMap((bull) => [
-      bull.thumbnailUrl,
-      ...bull.photoUrls,
-      ...bull.progenyPhotoUrls,
-      ...bull.videoUrls,
-    ]),
-  );
+  const publishedUrls = new Set(listMediaUrls(published));
   const newFiles = [...source.filesByUrl].filter(([url]) => !publishedUrls.has(url));
   let uploadedCount = 0;
   await mapConcurrently(newFiles, async ([, file]) => {

@@ -1,22 +1,21 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import pLimit from 'p-limit';
 
 import { normalizeRegNumber, normalizeStudCode } from '@/contract/identifiers';
 
 import { createMediaName } from '../../media/mediaName';
 import type { DraftBull } from '../catalog/bullFields';
 import { removeAccents } from '../input/text';
-import { groupBy, InputError, type Report } from '../report';
+import { InputError, type Report } from '../report';
 import { findVideoFile, getPictureFile, isPicturePath, type MediaFile } from './files';
+import { groupBy } from '../groupBy';
+import { mapConcurrently } from './mapConcurrently';
 
 export interface BullsWithMedia {
   bulls: DraftBull[];
   /** The files to upload, by the URL that each will have on the server. */
   filesByUrl: Map<string, MediaFile>;
 }
-
-const MEDIA_CONCURRENCY = 4;
 
 /** A NAAB code, or a number with an optional prefix, at the start of a name. */
 const IDENTIFIER_PATTERNS = [
@@ -126,13 +125,4 @@ export async function attachMedia(
   }
 
   return { bulls: await mapConcurrently(bulls, attachFiles), filesByUrl };
-}
-
-/** Runs a few calls at a time, and starts no more after one rejects. */
-export function mapConcurrently<Item, Result>(
-  items: Item[],
-  mapItem: (item: Item) => Promise<Result>,
-): Promise<Result[]> {
-  const limit = pLimit(MEDIA_CONCURRENCY);
-  return Promise.all(items.map((item) => limit(mapItem, item))).finally(limit.clearQueue);
 }
