@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import type { TraitDef } from '@/contract/catalog';
 import { type CatalogBull, getThumbnailUrl } from '@/src/domain/catalog';
+import { getTraitAbbreviation } from '@/src/domain/traits';
 import { useHasLargeText } from '@/src/hooks/fontScale';
 import { useTraitFormatter } from '@/src/hooks/traitFormatter';
 
@@ -47,7 +48,7 @@ interface TraitValueProps {
 
 function TraitValue({ bull, traitDef, hasLabel }: TraitValueProps): ReactElement {
   const { t } = useTranslation();
-  const { formatValueWithUnit, formatRank, getLabel } = useTraitFormatter();
+  const { formatValueWithUnit, formatRank } = useTraitFormatter();
   const hasLargeText = useHasLargeText();
   const value = bull.values[traitDef.key];
   const percentile = bull.percentiles[traitDef.key];
@@ -62,7 +63,7 @@ function TraitValue({ bull, traitDef, hasLabel }: TraitValueProps): ReactElement
     <View style={hasLargeText ? styles.valueLine : styles.valueColumn}>
       {hasLabel && (
         <AppText variant="caption" color="secondary" numberOfLines={1}>
-          {traitDef.abbreviation ?? getLabel(traitDef)}
+          {getTraitAbbreviation(traitDef)}
         </AppText>
       )}
       <AppText variant="heading" style={styles.valueText}>

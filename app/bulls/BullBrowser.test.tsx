@@ -76,7 +76,7 @@ describe('list', () => {
 
     await pressButton(/^Apply/);
 
-    expect(screen.getByTestId('bull-row')).toHaveTextContent(/Calving ease direct\+16%/);
+    expect(screen.getByTestId('bull-row')).toHaveTextContent(/CED\+16%/);
   });
 
   test('an empty result removes the filter that excludes the most', async () => {
