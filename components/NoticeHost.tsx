@@ -97,6 +97,7 @@ const useStyles = createThemedStyles((palette) => ({
   message: { flex: 1, paddingVertical: SPACE.md },
   action: {
     minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
     maxWidth: '40%',
     justifyContent: 'center',
     paddingLeft: SPACE.md,

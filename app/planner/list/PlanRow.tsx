@@ -12,6 +12,7 @@ import { calculateOutlook } from '@/src/domain/planOutlook';
 import { countPastSteps, getPlanStatus } from '@/src/domain/planProgress';
 import { hasTimedAi } from '@/src/domain/protocol';
 import { listTimingViolations } from '@/src/domain/scheduleChecks';
+import { useHasLargeText } from '@/src/hooks/fontScale';
 import { useCalendarState, useIsCalendarUnlinked } from '@/src/hooks/planCalendar';
 import { usePlanText } from '@/src/hooks/planText';
 import { createThemedStyles } from '@/src/hooks/theme';
