@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
 import type { LineContents } from '@/src/domain/tanks/entities';
@@ -133,6 +133,25 @@ test('editing a line changes its lot and count', async () => {
 
   await waitForCounts(['1,200']);
   expect(screen.getByText('Cane A · Lot 2417')).toBeOnTheScreen();
+});
+
+test('editing a line keeps a count that changed while the form was open', async () => {
+  const { services, userDatabase } = await openTank();
+  const line = (await readTankTables(userDatabase)).lines[0]!;
+  await chooseLineAction('Edit details');
+  await enterText('Lot number (optional)', '2417');
+  act(() => services.reminders.openReminder({ kind: 'tank', id: line.tankId }));
+  await commitOperation(userDatabase, { type: 'use', lineId: line.id, count: 3 });
+  // Logging a fill refreshes the tank queries, as a use on another tab would.
+  await pressButton('Log a fill');
+  await pressButton('Save fill');
+  await screen.findByText('Next fill');
+  await pressButton('Back');
+
+  await pressButton('Save');
+
+  await screen.findByText('Cane A · Lot 2417');
+  await waitForCounts(['7']);
 });
 
 test.each([

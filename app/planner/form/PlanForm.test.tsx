@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { readPlans } from '@/src/db/plans';
 import { buildPlan, editStep } from '@/tests/factories/plan';
@@ -140,4 +140,22 @@ test('offers a saved protocol in a new plan', async () => {
   await pickDate('Timed AI date', '2100-06-15');
 
   expect(getStepTimes()[1]).toBe('Sat, Jun 12 · 6:00 PM');
+});
+
+test('keeps a step that was edited from a reminder while the form was open', async () => {
+  const plan = buildPlan();
+  const { services, userDatabase } = await renderPlan(plan);
+  await pressMenuAction('Edit plan');
+  await enterText('Head count', '75');
+  act(() => services.reminders.openReminder({ kind: 'plan', id: plan.id }));
+  await pressButton(/CIDR out \+ PGF/);
+  await pickDate('Time', '18:00');
+  await pressButton('Save step');
+  await screen.findByText('Edited');
+  await pressButton('Back');
+
+  await pressButton('Save plan');
+
+  await screen.findByText(/75 cows/);
+  expect((await readPlans(userDatabase))[0]!.steps[1]!.at).toBe('2100-05-12T18:00');
 });

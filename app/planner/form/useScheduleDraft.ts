@@ -38,19 +38,21 @@ function moveToEarliestDate(schedule: Schedule): Schedule {
   return shiftWholeSchedule(schedule, toLocalDateTime(earliestBreedingAt));
 }
 
-function createInitialSchedule({ savedPlan, sourcePlan }: PlanFormOrigin): Schedule | null {
-  if (sourcePlan) return moveToEarliestDate(copySchedule(sourcePlan, randomUUID));
-  if (!savedPlan) return null;
-  return { protocol: savedPlan.protocol, breedingAt: savedPlan.breedingAt, steps: savedPlan.steps };
+function getPlanSchedule({ protocol, breedingAt, steps }: Plan): Schedule {
+  return { protocol, breedingAt, steps };
 }
 
 /** The unsaved schedule of the plan form. */
 export function useScheduleDraft(origin: PlanFormOrigin): ScheduleDraft {
-  const { savedPlan, breedingDate } = origin;
+  const { savedPlan, sourcePlan, breedingDate } = origin;
   const { t } = useTranslation();
   const { moveBreeding, pastStepsSheet } = useBreedingMove(savedPlan);
-  const [initialSchedule] = useState(() => createInitialSchedule(origin));
-  const [schedule, setSchedule] = useState(initialSchedule);
+  const [copiedSchedule] = useState(
+    () => sourcePlan && moveToEarliestDate(copySchedule(sourcePlan, randomUUID)),
+  );
+  const [editedSchedule, setSchedule] = useState<Schedule | null>(null);
+  // Until its first edit the draft follows `savedPlan`, which a reminder can open over this form.
+  const schedule = editedSchedule ?? (savedPlan ? getPlanSchedule(savedPlan) : copiedSchedule);
   const [hasDate, setHasDate] = useState(savedPlan !== null || breedingDate !== undefined);
 
   function hasUserStepData(): boolean {
@@ -76,7 +78,8 @@ export function useScheduleDraft(origin: PlanFormOrigin): ScheduleDraft {
   ): Promise<void> {
     if (!schedule) return;
     if (hasDate) {
-      setSchedule((await moveBreeding(schedule, breedingAt)) ?? schedule);
+      const movedSchedule = await moveBreeding(schedule, breedingAt);
+      if (movedSchedule && movedSchedule !== schedule) setSchedule(movedSchedule);
       return;
     }
     setSchedule(shiftWholeSchedule(schedule, breedingAt));
@@ -86,7 +89,7 @@ export function useScheduleDraft(origin: PlanFormOrigin): ScheduleDraft {
   return {
     schedule,
     hasDate,
-    isChanged: schedule !== initialSchedule,
+    isChanged: editedSchedule !== null,
     setSchedule,
     chooseProtocol,
     changeBreedingAt,

@@ -41,7 +41,9 @@ export function LineForm({ lineId, initialContents, tanks }: LineFormProps): Rea
   const { bullId, bullLabel, tankId, canister, cane, straws, isSexed, lotNumber } = initialContents;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(lineFormSchema),
-    defaultValues: {
+    // An untouched field follows the stored line, so saving never restores an outdated count.
+    resetOptions: { keepDirtyValues: true },
+    values: {
       bull: { bullId, bullLabel },
       location: { tankId, canister, cane },
       straws: String(straws),
