@@ -1,15 +1,17 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { type ColorScheme, OVERLAY, PALETTES, TYPEFACE } from './theme';
 
-function createPaperTheme(baseTheme: MD3Theme, colorScheme: ColorScheme): MD3Theme {
+// Paper's Babel plugin cannot resolve MD3DarkTheme, and importing it would bundle every component.
+function createPaperTheme(colorScheme: ColorScheme): MD3Theme {
   const palette = PALETTES[colorScheme];
   const raisedColor = colorScheme === 'dark' ? palette.surface : palette.background;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
     fonts: configureFonts({ config: { fontFamily: TYPEFACE.regular, fontWeight: 'normal' } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: palette.primary,
       onPrimary: palette.onPrimary,
       background: palette.background,
@@ -37,6 +39,6 @@ function createPaperTheme(baseTheme: MD3Theme, colorScheme: ColorScheme): MD3The
 }
 
 export const PAPER_THEMES: Record<ColorScheme, MD3Theme> = {
-  light: createPaperTheme(MD3LightTheme, 'light'),
-  dark: createPaperTheme(MD3DarkTheme, 'dark'),
+  light: createPaperTheme('light'),
+  dark: createPaperTheme('dark'),
 };

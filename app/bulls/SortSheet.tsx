@@ -77,6 +77,7 @@ export function SortSheet({ catalog, bulls, onClose }: SortSheetProps): ReactEle
       <BottomSheetSectionList
         sections={sections}
         initialNumToRender={16}
+        windowSize={3}
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { closeDatabases, type Databases } from '@/src/db/openDatabases';
+import { closeDatabases, type Databases, PAGE_BYTE_COUNTS } from '@/src/db/openDatabases';
 import { en } from '@/src/i18n/en';
 import { DISK_FULL_ERROR } from '@/tests/support/failingDatabase';
 import { pressButton, renderApp } from '@/tests/support/renderApp';
 
-/** Overwrites the file with 0xFF from `startOffset`: 0 destroys the header, 4096 only the pages. */
+/** Overwrites the file with 0xFF from `startOffset`: 0 destroys the header, one page only the data. */
 function corruptFile(name: string, startOffset: number) {
   return async (context: Databases & { directory: string }) => {
     await closeDatabases(context);
@@ -20,7 +20,7 @@ function corruptFile(name: string, startOffset: number) {
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => undefined));
 afterEach(() => jest.mocked(console.error).mockRestore());
 
-it.each([0, 4096])(
+it.each([0, PAGE_BYTE_COUNTS['catalog.db']])(
   'downloads again when catalog.db is corrupt from offset %i',
   async (startOffset) => {
     await renderApp({ prepare: corruptFile('catalog.db', startOffset) });

@@ -5,6 +5,12 @@ import { createDatabase, type Database } from './database';
 import { applyMigrations, NewerSchemaError } from './migrate';
 import { CATALOG_MIGRATIONS, USER_MIGRATIONS } from './schema';
 
+// A bull's row is about 1.5 KB and launch reads them all, so large pages save space and reads.
+export const PAGE_BYTE_COUNTS: Record<DatabaseName, number> = {
+  'user.db': 4_096,
+  'catalog.db': 32_768,
+};
+
 export interface Databases {
   /** Personal data. The app never deletes or resets it. */
   userDatabase: Database;
@@ -35,6 +41,7 @@ async function openDatabase(
     const [check] = await database.getRows<{ quick_check: string }>('PRAGMA quick_check(1)');
     if (check?.quick_check !== 'ok')
       throw new Error(`quick_check of ${name} returned ${check?.quick_check}`);
+    await database.execute(`PRAGMA page_size = ${PAGE_BYTE_COUNTS[name]}`);
     await database.execute('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
     await applyMigrations(database, migrations);
     return database;

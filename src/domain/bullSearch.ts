@@ -21,6 +21,7 @@ export interface BullSearchResult {
 
 /** The first stage of a search. It does not depend on the text, so a keystroke can reuse it. */
 export function applyRanges(sortedBulls: CatalogBull[], ranges: TraitRange[]): RangeMatches {
+  if (ranges.length === 0) return { bulls: sortedBulls, bullsWithMissingValue: [] };
   const matches: RangeMatches = { bulls: [], bullsWithMissingValue: [] };
   for (const bull of sortedBulls) {
     const outcomes = ranges.map((range) => compareToRange(bull, range));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { BelowFold } from '@/components/BelowFold';
 import { NoticeBar } from '@/components/NoticeBar';
 import { Section } from '@/components/Section';
 import { SPACE } from '@/constants/theme';
@@ -17,6 +18,7 @@ import { TraitSheet } from '../detail/TraitSheet';
 
 /** The names stay in view while the traits scroll. */
 const STICKY_CHILD_INDICES = [1];
+const FIRST_FRAME_SECTION_COUNT = 2;
 
 interface ComparisonTableProps {
   bulls: CatalogBull[];
@@ -27,6 +29,18 @@ interface ComparisonTableProps {
 export function ComparisonTable({ bulls, sections, onRemove }: ComparisonTableProps): ReactElement {
   const { t } = useTranslation();
   const [explainedTrait, setExplainedTrait] = useState<TraitDef>();
+  const renderSection = ({ group, traitDefs }: TraitSection): ReactElement => (
+    <Section key={group} title={t(`bulls.groups.${group}`)} style={styles.section}>
+      {traitDefs.map((traitDef) => (
+        <ComparisonRow
+          key={traitDef.key}
+          bulls={bulls}
+          traitDef={traitDef}
+          onPress={setExplainedTrait}
+        />
+      ))}
+    </Section>
+  );
   return (
     <>
       <ScrollView stickyHeaderIndices={STICKY_CHILD_INDICES}>
@@ -38,18 +52,8 @@ export function ComparisonTable({ bulls, sections, onRemove }: ComparisonTablePr
           ) : (
             <Legend bulls={bulls} />
           )}
-          {sections.map(({ group, traitDefs }) => (
-            <Section key={group} title={t(`bulls.groups.${group}`)} style={styles.section}>
-              {traitDefs.map((traitDef) => (
-                <ComparisonRow
-                  key={traitDef.key}
-                  bulls={bulls}
-                  traitDef={traitDef}
-                  onPress={setExplainedTrait}
-                />
-              ))}
-            </Section>
-          ))}
+          {sections.slice(0, FIRST_FRAME_SECTION_COUNT).map(renderSection)}
+          <BelowFold>{sections.slice(FIRST_FRAME_SECTION_COUNT).map(renderSection)}</BelowFold>
         </View>
       </ScrollView>
       {explainedTrait && (
