@@ -48,11 +48,20 @@ function hashText(text: string): string {
 }
 
 /** The hash separates URLs that differ only in their host, directory, query or letter case. */
-export function getStoredPictureName(url: string): string {
+function buildStoredPictureName(url: string): string {
   const baseName = getUrlFileName(url)
     .replace(/\.\w+$|[^\w-]/g, '')
     .slice(0, MAX_BASE_NAME_LENGTH);
   return `${baseName}-${hashText(url)}.${getMediaType(url, 'picture').extension}`;
+}
+
+// Each picture sync needs the name of every thumbnail, and each favorite starts a sync.
+const storedNamesByUrl = new Map<string, string>();
+
+export function getStoredPictureName(url: string): string {
+  const name = storedNamesByUrl.get(url) ?? buildStoredPictureName(url);
+  storedNamesByUrl.set(url, name);
+  return name;
 }
 
 /**

@@ -108,13 +108,17 @@ export function useSyncPictures(): (controller: AbortController) => Promise<numb
         if (!urls || signal.aborted) return 0;
         const onProgress = (progress: PictureProgress | null): void =>
           usePictureSyncStore.setState({ sync: { controller, progress } });
+        // Listing thousands of files blocks the JavaScript thread, so the sync updates the last list.
+        const storedPictures = new Map(
+          await queryClient.ensureQueryData(getStoredPicturesQuery(files)),
+        );
         onProgress(null);
-        try {
-          return await syncPictures({ serverUrl, files, urls, signal, onProgress });
-        } finally {
-          await queryClient.invalidateQueries({ queryKey: STORED_PICTURES_KEY });
-          usePictureSyncStore.setState({ sync: null });
-        }
+        return syncPictures({ serverUrl, files, storedPictures, urls, signal, onProgress }).finally(
+          () => {
+            queryClient.setQueryData(STORED_PICTURES_KEY, storedPictures);
+            usePictureSyncStore.setState({ sync: null });
+          },
+        );
       }),
     [serverUrl, files, queryClient, urls],
   );

@@ -9,18 +9,21 @@ import { syncPictures } from './syncPictures';
 
 let server;
 let files;
+let storedPictures;
 let getMediaUrl;
 
 beforeEach(async () => {
   server = await startTestServer({ catalog: buildSampleCatalog() });
   getMediaUrl = await startMediaServer();
   files = createFakeFiles(createNodeFileService(createTemporaryDirectory()));
+  storedPictures = new Map();
 });
 
 function syncNames(names, options = {}) {
   return syncPictures({
     serverUrl: server.url,
     files,
+    storedPictures,
     urls: names.map((name) => getMediaUrl(`${name}.jpg`)),
     signal: new AbortController().signal,
     onProgress: () => undefined,
@@ -52,6 +55,14 @@ test('deletes a picture that is no longer in urls', async () => {
   await syncNames(['b']);
 
   expect(await listStoredNames()).toEqual(['b']);
+});
+
+test('keeps storedPictures equal to the directory', async () => {
+  await syncNames(['a', 'b']);
+
+  await syncNames(['b', 'missing', 'c']);
+
+  expect(new Set(storedPictures.values())).toEqual(new Set(await files.listFiles('pictures')));
 });
 
 test('skips failed pictures and resolves to their count', async () => {

@@ -2,7 +2,7 @@ import { fetchCatalogMeta } from '@/src/api/catalog';
 import { resolveUrl } from '@/src/api/client';
 import { getStoredPictureName } from '@/src/domain/media';
 import { isDiskFullError } from '@/src/domain/storageErrors';
-import type { FileService } from '@/src/services/files';
+import type { FileService, StoredFile } from '@/src/services/files';
 
 import { downloadFile } from './downloadFile';
 
@@ -16,6 +16,8 @@ export interface PictureProgress {
 interface PictureSyncOptions {
   serverUrl: string;
   files: FileService;
+  /** The stored pictures by name. The sync updates it as it deletes and downloads. */
+  storedPictures: Map<string, StoredFile>;
   /** The pictures to keep, in download order. */
   urls: string[];
   signal: AbortSignal;
@@ -27,11 +29,13 @@ interface PictureSyncOptions {
  * Resolves to the number still missing. Rejects when the server is unreachable or the disk is full.
  */
 export async function syncPictures(options: PictureSyncOptions): Promise<number> {
-  const { serverUrl, files, urls, signal } = options;
+  const { serverUrl, files, storedPictures, urls, signal } = options;
   const missingUrls = new Map(urls.map((url) => [getStoredPictureName(url), url]));
-  for (const file of await files.listFiles('pictures')) {
+  for (const file of storedPictures.values()) {
     const isNeeded = missingUrls.delete(file.name);
-    if (!isNeeded) await files.deleteFile(file.uri);
+    if (isNeeded) continue;
+    await files.deleteFile(file.uri);
+    storedPictures.delete(file.name);
   }
   if (missingUrls.size === 0) return 0;
 
@@ -42,7 +46,7 @@ export async function syncPictures(options: PictureSyncOptions): Promise<number>
 
 /** Skips a picture that fails, and resolves to the number stored. */
 async function downloadPictures(urls: string[], options: PictureSyncOptions): Promise<number> {
-  const { serverUrl, files, signal, onProgress } = options;
+  const { serverUrl, files, storedPictures, signal, onProgress } = options;
   const queue = urls.values();
   let attemptedCount = 0;
   let storedCount = 0;
@@ -53,7 +57,8 @@ async function downloadPictures(urls: string[], options: PictureSyncOptions): Pr
       if (signal.aborted || diskFullError) return;
       const destination = { directory: 'pictures', name: getStoredPictureName(url) } as const;
       try {
-        await downloadFile(files, resolveUrl(serverUrl, url), destination, { signal });
+        const file = await downloadFile(files, resolveUrl(serverUrl, url), destination, { signal });
+        storedPictures.set(file.name, file);
         storedCount += 1;
       } catch (error) {
         if (isDiskFullError(error)) diskFullError = error;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BelowFold } from '@/components/BelowFold';
 import { describeBull } from '@/components/describeBull';
 import { IconButton } from '@/components/IconButton';
 import { NoticeBar } from '@/components/NoticeBar';
@@ -45,10 +46,12 @@ export function BullDetailScreen({ route }: ScreenProps<'BullDetail'>): ReactEle
       <StrawsOnHandBar bullId={bull.id} />
       <FavoriteNote bullId={bull.id} />
       <AskRepButton bull={bull} />
-      <TraitTables bull={bull} traitDefs={traitDefs} />
-      <Pedigree bull={bull} />
-      <VideoList bull={bull} />
-      <ProgenyPhotos bull={bull} />
+      <BelowFold>
+        <TraitTables bull={bull} traitDefs={traitDefs} />
+        <Pedigree bull={bull} />
+        <VideoList bull={bull} />
+        <ProgenyPhotos bull={bull} />
+      </BelowFold>
     </ScreenFrame>
   );
 }
