@@ -12,6 +12,7 @@ const PROJECT_DIRECTORY = path.resolve(__dirname, '../../..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/dist');
 const SOURCE_PATHS = [
   ...['app', 'assets', 'components', 'constants', 'contract', 'src', 'package-lock.json'],
+  ...['babel.config.js', 'metro.config.js', 'dev/babel.config.js'],
   ...['dev/app.json', 'dev/fakes', 'dev/index.tsx', 'dev/metro.config.js', 'dev/preview'],
 ];
 
