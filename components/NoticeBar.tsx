@@ -10,7 +10,7 @@ import { Icon, type IconName } from './Icon';
 import { PillButton } from './PillButton';
 import { Touchable } from './Touchable';
 
-/** With less room than this, in units of the text size, the action wraps below the message. */
+/** Multiplied by `fontScale`. Below this message width, the action wraps to the next line. */
 const MIN_MESSAGE_WIDTH = 150;
 
 interface NoticeBarProps {

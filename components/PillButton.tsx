@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 
 /** The part of a compact button's touch target that lies above, and below, its outline. */
 const COMPACT_INSET = 5;
-// Buttons sit in pinned footers and headers, so their growth takes room from the content.
+// Buttons sit in pinned footers and headers, so a larger label reduces the height of the content.
 const MAX_FONT_SCALE = 1.5;
 const MAX_COMPACT_FONT_SCALE = 1.2;
 

@@ -10,7 +10,7 @@ import {
 
 import { SPACE } from '@/constants/theme';
 
-/** Leaves room for the message below a field. */
+/** Keeps the message below a field visible. */
 const INPUT_CLEARANCE = 2 * SPACE.xl;
 
 interface SheetScrollViewProps {

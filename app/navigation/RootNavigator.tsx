@@ -16,7 +16,7 @@ export function RootNavigator(): ReactElement | null {
   if (!catalogQuery.isFetched) return null;
 
   const isFirstRun = catalogQuery.data === null && !hasSkippedFirstRun && !wasCatalogReset;
-  // The skip link promises the planner, and without a catalog the Bulls tab is empty.
+  // The skip link names the planner, and without a catalog the Bulls tab is empty.
   const initialTab = hasSkippedFirstRun && !wasSkippedAtLaunch ? { screen: 'planner' } : undefined;
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>

@@ -15,7 +15,7 @@ import { createThemedStyles, usePalette } from '@/src/hooks/theme';
 
 import { useOpenImport } from '../more/backup/useOpenImport';
 
-// On a shorter window, in units of the text size, the picture would push the language picker out of view.
+// Below this `height / fontScale`, the picture would push the language picker out of view.
 const MIN_HEIGHT_FOR_PICTURE = 700;
 
 export function FirstRunScreen(): ReactElement {

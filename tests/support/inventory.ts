@@ -2,9 +2,11 @@ import type { Database } from '@/src/db/database';
 import { undoChange } from '@/src/db/tanks/changes';
 import { applyOperation, type InventoryOperation } from '@/src/db/tanks/operations';
 import { fillTable, historyTable, lineTable, tankTable } from '@/src/db/tanks/tables';
+import { readTankLines } from '@/src/db/tanks/tanks';
 import type { SqlExecutor } from '@/src/services/database';
 
-import { buildChange } from '../factories/tanks';
+import { openTestDatabases } from './databases';
+import { buildChange, storeTank } from '../factories/tanks';
 
 /** Applies the operation in its own transaction and returns its `changeId`. */
 export async function commitOperation(
@@ -29,4 +31,13 @@ export async function readTankTables(executor: SqlExecutor) {
     history: await historyTable.read(executor, 'ORDER BY rowid'),
     fills: await fillTable.read(executor, 'ORDER BY rowid'),
   };
+}
+
+/** One tank with 10 straws in canister 1, cane A. */
+export async function setUpTank() {
+  const { userDatabase: database } = await openTestDatabases();
+  const { tankId, lineIds } = await storeTank(database, {}, [{}]);
+  const readLines = (id = tankId) => readTankLines(database, id);
+  const readCounts = async (id = tankId) => (await readLines(id)).map((line) => line.straws);
+  return { database, tankId, lineId: lineIds[0]!, readLines, readCounts };
 }

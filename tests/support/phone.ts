@@ -21,6 +21,7 @@ import type { Change } from '@/src/domain/tanks/entities';
 
 import { openTestDatabases } from './databases';
 import { buildChange } from '../factories/tanks';
+import { storeEveryKindOfData } from '../factories/userData';
 
 export const ALL_DATA: DataScope = { kind: 'all' };
 
@@ -81,4 +82,9 @@ export async function openPhone(directory?: string) {
   const { userDatabase } = await openTestDatabases(directory);
   await userDatabase.execute('PRAGMA synchronous = OFF');
   return createPhone(userDatabase);
+}
+
+export async function openPhoneWithData(directory?: string) {
+  const phone = await openPhone(directory);
+  return { phone, ...(await storeEveryKindOfData(phone.database)) };
 }

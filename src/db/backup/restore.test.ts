@@ -1,28 +1,18 @@
 import { isEmptyDiff } from '@/src/domain/backup/diff';
 import { COLLECTIONS, EMPTY_USER_DATA } from '@/src/domain/backup/userData';
 import { getCalendarState } from '@/src/domain/calendarExport';
-import { buildFavorite } from '@/tests/factories/favorite';
 import { buildPlan } from '@/tests/factories/plan';
-import { storeEveryKindOfData } from '@/tests/factories/userData';
-import { advanceClock, openPhone, sortUserData } from '@/tests/support/phone';
-import { createTemporaryDirectory } from '@/tests/support/temporaryDirectory';
+import { openPhoneWithData, openPhone } from '@/tests/support/phone';
 
-import { applyImport } from './imports';
 import { COLLECTION_TABLES } from './userData';
 import { readCalendarExport, readOrphanedExports, writeCalendarExport } from '../calendarExports';
-import { insertFavorite, updateFavoriteNote } from '../favorites';
+import { updateFavoriteNote } from '../favorites';
 import { defineKeyValue } from '../keyValues';
 import { readPlan, upsertPlan } from '../plans';
-import { deleteTank } from '../tanks/tanks';
 
 const DEVICE_ONLY_TABLES = ['key_values', 'plan_calendar_exports'];
 /** Their rows are exported inside the records of another table. */
 const NESTED_TABLES = ['plan_steps'];
-
-async function openFilledPhone(directory?: string) {
-  const phone = await openPhone(directory);
-  return { phone, ...(await storeEveryKindOfData(phone.database)) };
-}
 
 test('every user.db table is in the backup or listed as device-only', async () => {
   const { database } = await openPhone();
@@ -37,12 +27,12 @@ test('every user.db table is in the backup or listed as device-only', async () =
 });
 
 test('the sample data has a record in every collection', async () => {
-  const data = await (await openFilledPhone()).phone.readData();
+  const data = await (await openPhoneWithData()).phone.readData();
   expect(COLLECTIONS.filter((name) => data[name].length === 0)).toEqual([]);
 });
 
 test('a backup restored on an empty install equals the original, row for row', async () => {
-  const { phone } = await openFilledPhone();
+  const { phone } = await openPhoneWithData();
   const newPhone = await openPhone();
 
   await newPhone.importFile(await phone.exportFile());
@@ -62,15 +52,15 @@ test('a backup restored on an empty install equals the original, row for row', a
 });
 
 test('a backup has no push token and no calendar event id', async () => {
-  const { phone } = await openFilledPhone();
+  const { phone } = await openPhoneWithData();
   await defineKeyValue('pushRegistration').write(phone.database, { token: 'device-token' });
 
   expect(await phone.exportFile()).not.toMatch(/device-token|event-1/);
 });
 
 test('a restore replaces all data of a phone in use', async () => {
-  const { phone } = await openFilledPhone();
-  const { phone: otherPhone } = await openFilledPhone();
+  const { phone } = await openPhoneWithData();
+  const { phone: otherPhone } = await openPhoneWithData();
   await updateFavoriteNote(otherPhone.database, '99AN1482', 'Another note');
 
   await otherPhone.importFile(await phone.exportFile());
@@ -79,7 +69,7 @@ test('a restore replaces all data of a phone in use', async () => {
 });
 
 test('a preview writes nothing', async () => {
-  const text = await (await openFilledPhone()).phone.exportFile();
+  const text = await (await openPhoneWithData()).phone.exportFile();
   const newPhone = await openPhone();
 
   expect((await newPhone.previewFile(text)).diff.added.tanks).toHaveLength(2);
@@ -87,12 +77,12 @@ test('a preview writes nothing', async () => {
 });
 
 test('a preview of the phone’s own fresh backup has no differences', async () => {
-  const { phone } = await openFilledPhone();
+  const { phone } = await openPhoneWithData();
   expect(isEmptyDiff((await phone.previewFile(await phone.exportFile())).diff)).toBe(true);
 });
 
 test('a preview reports work done after the backup', async () => {
-  const { phone, landmarkLineId } = await openFilledPhone();
+  const { phone, landmarkLineId } = await openPhoneWithData();
   const text = await phone.exportFile();
   await phone.commitOperation({ type: 'use', lineId: landmarkLineId, count: 1 });
 
@@ -100,7 +90,7 @@ test('a preview reports work done after the backup', async () => {
 });
 
 test('a preview reports earlier work that another phone’s backup lacks', async () => {
-  const { phone, landmarkLineId } = await openFilledPhone();
+  const { phone, landmarkLineId } = await openPhoneWithData();
   const otherPhone = await openPhone();
   await otherPhone.importFile(await phone.exportFile());
   await phone.commitOperation({ type: 'use', lineId: landmarkLineId, count: 1 });
@@ -111,7 +101,7 @@ test('a preview reports earlier work that another phone’s backup lacks', async
 });
 
 test('a preview reports a favorite’s note that was written after the backup', async () => {
-  const { phone } = await openFilledPhone();
+  const { phone } = await openPhoneWithData();
   const text = await phone.exportFile();
   await updateFavoriteNote(phone.database, (await phone.readData()).favorites[0]!.bullId, 'Lame');
 
@@ -119,7 +109,7 @@ test('a preview reports a favorite’s note that was written after the backup', 
 });
 
 test('a restored plan keeps its local event ids and has an outdated calendar', async () => {
-  const { phone, springPlanId } = await openFilledPhone();
+  const { phone, springPlanId } = await openPhoneWithData();
   const otherPhone = await openPhone();
   await otherPhone.importFile(await phone.exportFile());
   await upsertPlan(otherPhone.database, {
@@ -150,104 +140,4 @@ test('the events of a plan that a restore removes are queued for deletion', asyn
   await phone.importFile(text);
 
   expect(await readOrphanedExports(phone.database)).toMatchObject([{ eventIds: ['event-9'] }]);
-});
-
-describe('undo', () => {
-  test('brings back the earlier data after a restart', async () => {
-    const directory = createTemporaryDirectory();
-    const { phone } = await openFilledPhone(directory);
-    const originalData = await phone.readData();
-    await phone.importFile(await (await openFilledPhone()).phone.exportFile());
-    await phone.database.close();
-
-    const restartedPhone = await openPhone(directory);
-    await restartedPhone.undoImport();
-
-    expect(await restartedPhone.readData()).toEqual(originalData);
-  });
-
-  test('can be redone', async () => {
-    const { phone } = await openFilledPhone();
-    await phone.importFile(await (await openFilledPhone()).phone.exportFile());
-    const restoredData = await phone.readData();
-
-    await phone.undoImport();
-    await phone.undoImport();
-
-    expect(await phone.readData()).toEqual(restoredData);
-  });
-
-  test('is applied once when submitted twice', async () => {
-    const phone = await openPhone();
-    await phone.importFile(await (await openFilledPhone()).phone.exportFile());
-    const { source } = await phone.previewUndo();
-
-    await applyImport(phone.database, source, {}, advanceClock());
-    await applyImport(phone.database, source, {}, advanceClock());
-
-    expect(await phone.readData()).toEqual(EMPTY_USER_DATA);
-  });
-
-  test('survives importing the same file again', async () => {
-    const text = await (await openFilledPhone()).phone.exportFile();
-    const phone = await openPhone();
-    await phone.importFile(text);
-    await phone.importFile(text);
-
-    await phone.undoImport();
-
-    expect(await phone.readData()).toEqual(EMPTY_USER_DATA);
-  });
-
-  test('keeps what was added after the restore', async () => {
-    const phone = await openPhone();
-    await phone.importFile(await (await openFilledPhone()).phone.exportFile());
-    const favorite = buildFavorite({ bullId: 'later', addedAt: advanceClock() });
-    await insertFavorite(phone.database, favorite);
-
-    expect((await phone.previewUndo()).discardsLocalChanges).toBe(false);
-    await phone.undoImport();
-
-    expect(await phone.readData()).toEqual({ ...EMPTY_USER_DATA, favorites: [favorite] });
-  });
-
-  test('subtracts the straws used before and after the restore', async () => {
-    const { phone, landmarkLineId: lineId } = await openFilledPhone();
-    const text = await phone.exportFile();
-    await phone.commitOperation({ type: 'use', lineId, count: 3 });
-    await phone.importFile(text);
-    await phone.commitOperation({ type: 'use', lineId, count: 2 });
-
-    await phone.undoImport();
-
-    expect((await phone.readLine(lineId)).straws).toBe(24 - 3 - 2);
-  });
-
-  test('reports later work in a restored tank, and a redo returns that work', async () => {
-    const { phone: otherPhone, landmarkLineId: lineId } = await openFilledPhone();
-    const phone = await openPhone();
-    await phone.importFile(await otherPhone.exportFile());
-    await phone.commitOperation({ type: 'use', lineId, count: 2 });
-    const laterData = await phone.readData();
-
-    expect((await phone.previewUndo()).discardsLocalChanges).toBe(true);
-    await phone.undoImport();
-    await phone.undoImport();
-
-    expect(sortUserData(await phone.readData())).toEqual(sortUserData(laterData));
-  });
-
-  test('does not bring back part of a tank that was deleted since', async () => {
-    const { phone, barnTankId, truckTankId, landmarkLineId: lineId } = await openFilledPhone();
-    const text = await phone.exportFile();
-    await phone.commitOperation({ type: 'use', lineId, count: 3 });
-    await phone.importFile(text);
-    await deleteTank(phone.database, barnTankId);
-
-    await phone.undoImport();
-
-    const { tanks, history } = await phone.readData();
-    expect(tanks.map(({ id }) => id)).toEqual([truckTankId]);
-    expect(history.map(({ tankId }) => tankId)).toEqual([truckTankId]);
-  });
 });

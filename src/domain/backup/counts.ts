@@ -29,7 +29,7 @@ export function findOverlappingLineIds(
   const unknownIds = new Set(unknownEntries.map((entry) => entry.id));
   const firstTimes = new Map<string, string>();
   for (const { lineId, occurredAt, reversedEntryId } of unknownEntries) {
-    // Undoing an entry that both sides have corrects the past, so it sorts before any recount.
+    // Undoing an entry that both sides have corrects an earlier count, so it sorts before any recount.
     const time = reversedEntryId !== null && !unknownIds.has(reversedEntryId) ? '' : occurredAt;
     const firstTime = firstTimes.get(lineId);
     if (firstTime === undefined || time < firstTime) firstTimes.set(lineId, time);

@@ -35,7 +35,7 @@ function discardsLocalChanges(source: ImportSource, diff: UserDataDiff): boolean
   // A tank merge keeps the later version of everything.
   if (scope.kind === 'tank') return false;
   const filePlan = scope.kind === 'plan' ? data.plans[0] : undefined;
-  // A backup can come from another phone, so its date says nothing of what it lacks.
+  // A backup can come from another phone, so `createdAt` does not show which records it lacks.
   return filePlan ? discardsChangesAfter(diff, filePlan.updatedAt) : discardsRecords(diff);
 }
 
