@@ -20,7 +20,7 @@ function corruptFile(name: string, startOffset: number) {
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => undefined));
 afterEach(() => jest.mocked(console.error).mockRestore());
 
-it.each([0, PAGE_BYTE_COUNTS['catalog.db']])(
+test.each([0, PAGE_BYTE_COUNTS['catalog.db']])(
   'downloads again when catalog.db is corrupt from offset %i',
   async (startOffset) => {
     await renderApp({ prepare: corruptFile('catalog.db', startOffset) });
@@ -32,7 +32,7 @@ it.each([0, PAGE_BYTE_COUNTS['catalog.db']])(
   },
 );
 
-it('downloads again when a stored bull is not valid JSON', async () => {
+test('downloads again when a stored bull is not valid JSON', async () => {
   await renderApp({
     prepare: ({ catalogDatabase }) => catalogDatabase.run("UPDATE bulls SET document = '{'"),
   });
@@ -43,13 +43,13 @@ it('downloads again when a stored bull is not valid JSON', async () => {
   expect(await screen.findByText('Cedar Rim Landmark')).toBeOnTheScreen();
 });
 
-it.each([0, 4096])('explains a user.db that is corrupt from offset %i', async (startOffset) => {
+test.each([0, 4096])('explains a user.db that is corrupt from offset %i', async (startOffset) => {
   await renderApp({ prepare: corruptFile('user.db', startOffset) });
 
   expect(screen.getByText('Your data could not be read')).toBeOnTheScreen();
 });
 
-it('keeps a corrupt user.db when the user starts with no data', async () => {
+test('keeps a corrupt user.db when the user starts with no data', async () => {
   const { directory } = await renderApp({ prepare: corruptFile('user.db', 0) });
   const corruptBytes = readFileSync(path.join(directory, 'user.db'));
 
@@ -60,7 +60,7 @@ it('keeps a corrupt user.db when the user starts with no data', async () => {
   expect(readFileSync(path.join(directory, archiveName!)).equals(corruptBytes)).toBe(true);
 });
 
-it('opens the backup screen when the user chooses to restore', async () => {
+test('opens the backup screen when the user chooses to restore', async () => {
   await renderApp({ prepare: corruptFile('user.db', 0) });
 
   await pressButton('Restore from a backup');
@@ -68,7 +68,7 @@ it('opens the backup screen when the user chooses to restore', async () => {
   expect(await screen.findByRole('heading', { name: en.backup.title })).toBeOnTheScreen();
 });
 
-it('asks for an app update when user.db has a newer schema', async () => {
+test('asks for an app update when user.db has a newer schema', async () => {
   await renderApp({
     prepare: ({ userDatabase }) => userDatabase.execute('PRAGMA user_version = 99'),
   });
@@ -76,7 +76,7 @@ it('asks for an app update when user.db has a newer schema', async () => {
   expect(screen.getByText('Update Sirebook')).toBeOnTheScreen();
 });
 
-it('names a full disk at launch', async () => {
+test('names a full disk at launch', async () => {
   await renderApp({
     prepare: ({ services }) =>
       jest.spyOn(services.database, 'open').mockRejectedValue(DISK_FULL_ERROR),
@@ -85,7 +85,7 @@ it('names a full disk at launch', async () => {
   expect(screen.getByText('Your phone is out of storage')).toBeOnTheScreen();
 });
 
-it('restarts after a render error', async () => {
+test('restarts after a render error', async () => {
   const { services } = await renderApp({
     prepare: ({ services }) =>
       jest.spyOn(services.network, 'getState').mockImplementation(() => {

@@ -1,13 +1,13 @@
 import { createFakePush, FAKE_PUSH_TOKEN } from '@/dev/fakes/push';
 import { openTestDatabases } from '@/tests/support/databases';
-import { startTestServer } from '@/tests/support/stubServer';
+import { startTestStubServer } from '@/tests/support/stubServer';
 
 import { registerPush } from './registerPush';
 
 const PREFERENCES = { lang: 'en', notifyNews: true, notifyData: true, platform: 'ios' } as const;
 
 async function createContext() {
-  const server = await startTestServer({});
+  const server = await startTestStubServer({});
   const { catalogDatabase } = await openTestDatabases();
   return { server, serverUrl: server.url, catalogDatabase, push: createFakePush() };
 }

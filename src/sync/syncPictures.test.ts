@@ -2,7 +2,7 @@ import { createFakeFiles } from '@/dev/fakes/files';
 import { createNodeFileService } from '@/dev/fakes/node/files';
 import { buildSampleCatalog } from '@/tests/factories/catalog';
 import { startMediaServer } from '@/tests/support/mediaServer';
-import { startTestServer } from '@/tests/support/stubServer';
+import { startTestStubServer } from '@/tests/support/stubServer';
 import { createTemporaryDirectory } from '@/tests/support/temporaryDirectory';
 
 import { syncPictures } from './syncPictures';
@@ -13,7 +13,7 @@ let storedPictures;
 let getMediaUrl;
 
 beforeEach(async () => {
-  server = await startTestServer({ catalog: buildSampleCatalog() });
+  server = await startTestStubServer({ catalog: buildSampleCatalog() });
   getMediaUrl = await startMediaServer();
   files = createFakeFiles(createNodeFileService(createTemporaryDirectory()));
   storedPictures = new Map();

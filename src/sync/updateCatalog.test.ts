@@ -10,7 +10,7 @@ import { readChosenSettings, writeSettings } from '@/src/db/settings';
 import { buildSampleCatalog } from '@/tests/factories/catalog';
 import { openTestDatabases } from '@/tests/support/databases';
 import { DISK_FULL_ERROR, interceptStatements } from '@/tests/support/failingDatabase';
-import { startTestServer } from '@/tests/support/stubServer';
+import { startTestStubServer } from '@/tests/support/stubServer';
 import { createTemporaryDirectory } from '@/tests/support/temporaryDirectory';
 
 import { type CatalogProgress, updateCatalog } from './updateCatalog';
@@ -34,7 +34,7 @@ async function readStoredState(directory: string) {
 /** Installs the old version and then puts the new one on the server. */
 async function setUpPhone() {
   const directory = createTemporaryDirectory();
-  const server = await startTestServer({ catalog: buildSampleCatalog() });
+  const server = await startTestStubServer({ catalog: buildSampleCatalog() });
   const beforeStatement = jest.fn();
   const databases = await openDatabases(
     interceptStatements(createNodeDatabaseService(directory), beforeStatement),

@@ -11,7 +11,7 @@ import { type Databases, openDatabases } from '@/src/db/openDatabases';
 import { hasSkippedFirstRunEntry } from '@/src/db/settings';
 import { updateCatalog } from '@/src/sync/updateCatalog';
 
-import { startTestServer } from './stubServer';
+import { startTestStubServer } from './stubServer';
 import { createTemporaryDirectory } from './temporaryDirectory';
 import { buildSampleCatalog } from '../factories/catalog';
 
@@ -26,7 +26,7 @@ interface RenderAppOptions {
   ) => unknown;
 }
 
-type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+type TestServer = Awaited<ReturnType<typeof startTestStubServer>>;
 
 async function launchApp(services: FakeServices) {
   jest.requireMock('zustand').resetStores();
@@ -38,7 +38,7 @@ async function launchApp(services: FakeServices) {
 export async function renderApp(options: RenderAppOptions = {}) {
   const { catalog = buildSampleCatalog(), state = 'installed', prepare } = options;
   const directory = createTemporaryDirectory();
-  const server = await startTestServer({ catalog });
+  const server = await startTestStubServer({ catalog });
   const services = createFakeServices({
     serverUrl: server.url,
     database: createNodeDatabaseService(directory),

@@ -5,7 +5,7 @@ const servers: Awaited<ReturnType<typeof startStubServer>>[] = [];
 afterEach(() => Promise.all(servers.splice(0).map((server) => server.close())));
 
 /** The server is closed after the test. */
-export async function startTestServer(data: Parameters<typeof startStubServer>[0]) {
+export async function startTestStubServer(data: Parameters<typeof startStubServer>[0]) {
   const server = await startStubServer(data);
   servers.push(server);
   return server;

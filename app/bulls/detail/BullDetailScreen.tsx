@@ -56,7 +56,7 @@ export function BullDetailScreen({ route }: ScreenProps<'BullDetail'>): ReactEle
   );
 }
 
-/** Stays in reach after the round actions have scrolled away. */
+/** Stays visible after `RoundActions` has scrolled out of view. */
 function FavoriteButton({ bull }: { bull: CatalogBull }): ReactElement {
   const { t } = useTranslation();
   const { isFavorite, toggleFavorite } = useFavoriteToggle(bull.id);
