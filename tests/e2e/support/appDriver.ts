@@ -62,7 +62,10 @@ export class AppDriver {
     argument?: Argument,
   ): Promise<Result> {
     const fakes = await this.page.evaluateHandle(() => globalThis.sirebookFakes);
-    return fakes.evaluate(callback, argument);
+    return fakes.evaluate<Result, unknown>(
+      callback as (fakes: FakeServices, argument: unknown) => Result,
+      argument,
+    );
   }
 
   private async waitForFirstScreen(): Promise<void> {

@@ -3,6 +3,8 @@ import type { TFunction } from 'i18next';
 
 import type { TraitGroup } from '@/contract/catalog';
 
+import type { CatalogServer } from './catalogServer';
+
 const SWIPE_DISTANCE = 180;
 
 /** The steps of the filter sheet and of Saved searches. */
@@ -38,14 +40,14 @@ export function createFilterDriver(page: Page, t: TFunction) {
       await submitName(name);
     },
     async swipeRow(name: string) {
-      const { x, y } = await page.getByText(name, { exact: true }).boundingBox();
+      const { x, y } = (await page.getByText(name, { exact: true }).boundingBox())!;
       await page.mouse.move(x + SWIPE_DISTANCE, y);
       await page.mouse.down();
       await page.mouse.move(x, y, { steps: 12 });
       await page.mouse.up();
     },
-    async removeTraitFromCatalog({ adminClient }, traitKey: string) {
-      const { version, catalog } = await adminClient.getCurrentCatalog();
+    async removeTraitFromCatalog({ adminClient }: CatalogServer, traitKey: string) {
+      const { version, catalog } = (await adminClient.getCurrentCatalog())!;
       const traitDefs = catalog.traitDefs.filter(({ key }) => key !== traitKey);
       const traitValues = catalog.traitValues.filter((value) => value.traitKey !== traitKey);
       await adminClient.publishCatalog({ ...catalog, traitDefs, traitValues }, version);
