@@ -31,6 +31,7 @@ export function Overlay({ onEscape, children }: OverlayProps): ReactElement {
   return (
     <Portal>
       <View
+        testID="overlay"
         aria-hidden={isCovered}
         collapsable={false}
         onAccessibilityEscape={onEscape}

@@ -15,7 +15,11 @@ export function installBrowserShims(): void {
     Number(new URLSearchParams(location.search).get('fontScale') ?? 1);
   if (fontScale !== 1) applyFontScale(fontScale);
 
+  // A browser scrolls an `overflow: hidden` container to a field focused in a sliding sheet.
   const style = document.createElement('style');
-  style.textContent = 'input:focus, textarea:focus { outline: none; }';
+  style.textContent = `
+    input:focus, textarea:focus { outline: none; }
+    [data-testid=overlay], [data-testid=overlay] > div { overflow: clip !important; }
+  `;
   document.head.append(style);
 }
