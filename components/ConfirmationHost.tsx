@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 
 import { CORNER_RADIUS, SPACE } from '@/constants/theme';
@@ -12,10 +12,14 @@ import { ButtonRow } from './ButtonRow';
 import { Overlay } from './Overlay';
 import { PillButton } from './PillButton';
 
+const MAX_HEIGHT_FRACTION = 0.85;
+
 /** Displays the dialog requested through `requestConfirmation`. */
 export function ConfirmationHost(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  // On iOS, Paper wraps the dialog in a view of its own size, to which a percentage would refer.
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const pending = useConfirmationStore((state) => state.pending);
   if (!pending) return null;
 
@@ -27,16 +31,16 @@ export function ConfirmationHost(): ReactElement | null {
         visible
         onDismiss={cancelConfirmation}
         overlayAccessibilityLabel={t('common.close')}
-        contentContainerStyle={styles.dialog}
+        contentContainerStyle={[styles.dialog, { maxHeight }]}
         testID="confirmation"
       >
         <ScrollView contentContainerStyle={styles.content}>
           <AppText role="heading" variant="title">
             {pending.title}
           </AppText>
-          <AppText color="secondary" style={styles.message}>
-            {pending.message}
-          </AppText>
+          <AppText color="secondary">{pending.message}</AppText>
+        </ScrollView>
+        <View style={styles.buttons}>
           <ButtonRow>
             <PillButton variant="outlined" label={cancelLabel} onPress={cancelConfirmation} />
             <PillButton
@@ -45,7 +49,7 @@ export function ConfirmationHost(): ReactElement | null {
               onPress={() => resolveConfirmation(true)}
             />
           </ButtonRow>
-        </ScrollView>
+        </View>
       </Modal>
     </Overlay>
   );
@@ -53,13 +57,12 @@ export function ConfirmationHost(): ReactElement | null {
 
 const useStyles = createThemedStyles((palette) => ({
   dialog: {
-    maxHeight: '90%',
     marginHorizontal: SPACE.xl,
     backgroundColor: palette.background,
     borderRadius: CORNER_RADIUS.hero,
     borderWidth: 1,
     borderColor: palette.outline,
   },
-  content: { gap: SPACE.sm, padding: SPACE.xl },
-  message: { marginBottom: SPACE.md },
+  content: { gap: SPACE.sm, padding: SPACE.xl, paddingBottom: SPACE.sm },
+  buttons: { padding: SPACE.xl, paddingTop: SPACE.md },
 }));
