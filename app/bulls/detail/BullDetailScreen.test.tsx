@@ -155,7 +155,7 @@ describe('sharing', () => {
 
     await pressButton('Cancel');
 
-    await waitFor(() => expect(screen.queryByText('Preparing video')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Preparing video')).not.toBeOnTheScreen());
     expect(sharing.getSharedFiles()).toEqual([]);
   });
 

@@ -70,7 +70,7 @@ test('offers the earliest date when the first step is past', async () => {
 
   await pressButton(/^Use \w{3} \d/);
 
-  await waitFor(() => expect(screen.queryByText(/already past/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/already past/)).not.toBeOnTheScreen());
 });
 
 test('moves nothing when the question about past steps is closed', async () => {
@@ -80,7 +80,7 @@ test('moves nothing when the question about past steps is closed', async () => {
 
   await pressButton('Close');
 
-  await waitFor(() => expect(screen.queryByText('Were these steps done?')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Were these steps done?')).not.toBeOnTheScreen());
   expect(screen.getByText('May 15, 2020')).toBeOnTheScreen();
 });
 
