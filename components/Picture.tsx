@@ -12,6 +12,10 @@ import { BullSilhouette } from './BullSilhouette';
 const ASPECT_RATIO_TOLERANCE = 0.01;
 const BACKDROP_BLUR_RADIUS = 16;
 
+function needsMargins(aspectRatio: number): boolean {
+  return Math.abs(aspectRatio - PHOTO_ASPECT_RATIO) > ASPECT_RATIO_TOLERANCE;
+}
+
 interface PictureProps {
   /** A picture URL as the server sent it. */
   url: string | null | undefined;
@@ -25,7 +29,7 @@ interface PictureProps {
 }
 
 /**
- * A 4:3 frame that never crops its picture, and shows a silhouette until one is displayed.
+ * A 4:3 frame that never crops its picture, and shows a silhouette when it has none to display.
  * A blurred copy fills the margins beside a picture of another shape.
  */
 export function Picture(props: PictureProps): ReactElement {
@@ -42,17 +46,22 @@ export function Picture(props: PictureProps): ReactElement {
 
   const isLoaded = loaded !== undefined && loaded.url === url && !hasFailed;
   const aspectRatio = isLoaded ? loaded.aspectRatio : PHOTO_ASPECT_RATIO;
-  const hasMargins = Math.abs(aspectRatio - PHOTO_ASPECT_RATIO) > ASPECT_RATIO_TOLERANCE;
   const fittedShape = maxSize && {
     aspectRatio,
     width: Math.min(maxSize.width, maxSize.height * aspectRatio),
   };
 
+  // A 4:3 thumbnail looks the same once loaded, so a list row skips the second render.
+  const handleLoad = (loadedRatio: number): void => {
+    if (previewUrl !== undefined || needsMargins(loadedRatio))
+      setLoaded({ url, aspectRatio: loadedRatio });
+  };
+
   return (
     <View style={[styles.frame, style, fittedShape]}>
-      {!isLoaded && <BullSilhouette />}
+      {(!url || hasFailed) && <BullSilhouette />}
       {!isLoaded && previewUrl !== undefined && <Picture url={previewUrl} style={styles.preview} />}
-      {hasMargins && !maxSize && (
+      {needsMargins(aspectRatio) && !maxSize && (
         <Image source={uri} blurRadius={BACKDROP_BLUR_RADIUS} style={styles.backdrop} />
       )}
       {uri !== undefined && !hasFailed && (
@@ -63,9 +72,7 @@ export function Picture(props: PictureProps): ReactElement {
           // A fitted picture can be zoomed, which needs its full resolution.
           allowDownscaling={!maxSize}
           style={StyleSheet.absoluteFill}
-          onLoad={({ source }) =>
-            setLoaded({ url, aspectRatio: source.width / source.height || PHOTO_ASPECT_RATIO })
-          }
+          onLoad={({ source }) => handleLoad(source.width / source.height || PHOTO_ASPECT_RATIO)}
           onError={() => setFailedAttemptKey(attemptKey)}
         />
       )}
