@@ -51,6 +51,7 @@ export function ComparedNames({ bulls }: { bulls: CatalogBull[] }): ReactElement
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isBreedShown = hasMixedBreeds(bulls);
+  const isNarrow = bulls.length === MAX_COMPARED_COUNT;
   return (
     <View style={styles.namesBackground}>
       <Columns
@@ -59,13 +60,13 @@ export function ComparedNames({ bulls }: { bulls: CatalogBull[] }): ReactElement
         renderCell={(bull) => (
           <Touchable
             onPress={() => navigation.push('BullDetail', { bullId: bull.id })}
-            style={styles.nameButton}
+            style={[styles.nameButton, isNarrow && styles.narrowButton]}
           >
             <AppText
               variant="detailStrong"
               numberOfLines={3}
               maxFontSizeMultiplier={1.2}
-              style={bulls.length === MAX_COMPARED_COUNT && styles.narrowName}
+              style={isNarrow && styles.narrowName}
             >
               {bull.name}
             </AppText>
@@ -104,12 +105,12 @@ const useStyles = createThemedStyles((palette) => ({
   },
   namesBackground: { backgroundColor: palette.background },
   names: { marginHorizontal: SPACE.lg, borderBottomWidth: 1, borderBottomColor: palette.outline },
-  // Uses half of the column gap, so that long names break less often on a 320 pt screen.
   nameButton: {
     flexGrow: 1,
-    marginRight: -SPACE.xs,
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: SPACE.sm,
   },
+  // Uses half of the column gap, so that long names break less often on a 320 pt screen.
+  narrowButton: { marginRight: -SPACE.xs },
   narrowName: { fontSize: 12, lineHeight: 16, letterSpacing: -0.4 },
 }));
